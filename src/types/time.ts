@@ -1,0 +1,5 @@
+/** The half-open interval [start, end), in epoch milliseconds. */
+export interface TimeRange {
+  start: number;
+  end: number;
+}
