@@ -114,20 +114,8 @@ export interface BackButton {
   subscribeToPress: (listener: () => void) => Unsubscribe;
 }
 
-export interface SkeletonProps {
-  /** Plain `View` elements; each leaf becomes one shimmering block. */
-  children: React.JSX.Element;
-}
-
-/** The services that components reach through a context. */
-export interface UiServices {
-  backButton: BackButton;
-  haptics: Haptics;
-  Skeleton: React.ComponentType<SkeletonProps>;
-}
-
-/** Every dependency on the device or the network. An entry point creates it. */
-export interface Services extends UiServices {
+/** The dependencies of the store on the device and the network. An entry point creates them. */
+export interface Services {
   appLifecycle: AppLifecycle;
   backgroundScheduler: BackgroundScheduler;
   billing: Billing;
