@@ -1,0 +1,149 @@
+import {
+  isCoordinateInput,
+  parseCoordinateField,
+  parseCoordinates,
+} from '../parseCoordinates';
+
+describe('parseCoordinates', () => {
+  test.each([
+    '51.77, 9.58',
+    '51.77 9.58',
+    '51.77,9.58',
+    '51,77 9,58',
+    '51,77; 9,58',
+    '51,77, 9,58',
+    '51,77,9,58',
+    '51.77 / 9.58',
+    '51.77\t9.58\n',
+    '+51.77 +9.58',
+    '51.77° 9.58°',
+    '51.77N 9.58E',
+    '51.77n9.58e',
+    'N51.77E9.58',
+    '51,77° N, 9,58° O',
+    '51,77 Nord 9,58 Ost',
+    '9.58E 51.77N',
+    'Lat: 51.77, Lng: 9.58',
+    'lon=9.58 lat=51.77',
+    'Breite 51,77 Länge 9,58',
+    'N 51° 46.200 E 009° 34.800',
+    'N 51 46.200 E 9 34.800',
+    '51 46 12 N 9 34 48 E',
+    `51°46'12.0"N 9°34'48.0"E`,
+    `51°46'12" 9°34'48"`,
+    `51°46'12''N 9°34'48''E`,
+    '51°46’12.0”N 9°34’48.0”E',
+    '51° 46′ 12″ N, 9° 34′ 48″ O',
+    '  (51.77, 9.58) ',
+    '[51.77,\u00a09.58]',
+    '\u202a51.77, 9.58\u202c',
+    'geo:51.77,9.58',
+    'GEO:51.77,9.58,300;u=35',
+    'geo:0,0?q=51.77,9.58(High seat)',
+    'https://www.google.com/maps/@51.77,9.58,15z',
+    'https://maps.google.com/?q=51.77,9.58',
+    'https://www.google.com/maps/search/?api=1&query=51.77%2C9.58',
+    'https://www.google.com/maps/place/X/@51.7,9.5,12z/data=!3d51.77!4d9.58',
+    'https://maps.apple.com/?ll=51.77,9.58&q=Pin',
+    'https://www.openstreetmap.org/#map=15/51.77/9.58',
+    'https://www.openstreetmap.org/?mlat=51.77&mlon=9.58#map=9/51/9',
+  ])('reads %j as 51.77, 9.58', text => {
+    expect(parseCoordinates(text)).toEqual({ lat: 51.77, lon: 9.58 });
+  });
+
+  test.each([
+    ['51.77, \u22129.58', 51.77, -9.58],
+    ['0, 0', 0, 0],
+    ['51, 9', 51, 9],
+    ['51.45, 9.30', 51.45, 9.3],
+    ['-33.9, 18.4', -33.9, 18.4],
+    ['33.9S 18.4W', -33.9, -18.4],
+    [`51°30' -0°30'`, 51.5, -0.5],
+    ['-90, 180', -90, 180],
+  ])('reads %j as %d, %d', (text, lat, lon) => {
+    expect(parseCoordinates(text)).toEqual({ lat, lon });
+  });
+
+  test.each([
+    ['95, 9', 'lat', 95],
+    ['-90.01, 9', 'lat', -90.01],
+    ['51.77, 190', 'lon', 190],
+    ['geo:95,9', 'lat', 95],
+    [`51°66'N 9°E`, 'minutes', 66],
+    [`51°46'60"N 9°E`, 'seconds', 60],
+  ])('refuses %j because its %s is %d', (text, part, value) => {
+    expect(parseCoordinates(text)).toEqual({
+      error: { kind: 'outOfRange', part, value },
+    });
+  });
+
+  test.each([
+    [' ', 'empty'],
+    ['51,77', 'missingValue'],
+    ['51.77', 'missingValue'],
+    ['51.77,', 'missingValue'],
+    ['N 51° 46.200', 'missingValue'],
+    ['51,7,9', 'ambiguous'],
+    ['51.77N -9.58W', 'ambiguous'],
+    ['51.77N 9.58S', 'wrongAxis'],
+    ['51.77 - 9.58', 'unsupported'],
+    ['51 46 9 34', 'unsupported'],
+    ['32U 540021 5735610', 'unsupported'],
+    ['32N 540021E 5735610N', 'unsupported'],
+    ['540021 5735610', 'unsupported'],
+    ['https://maps.app.goo.gl/Ab12Cd34', 'unsupported'],
+    ['https://maps.google.com/?q=51,77,9,58', 'unsupported'],
+    ['geo:51,77,9,58', 'unsupported'],
+    ['geo:0,0?q=Kassel', 'unsupported'],
+  ])('refuses %j as %s', (text, kind) => {
+    expect(parseCoordinates(text)).toEqual({ error: { kind } });
+  });
+
+  test('refuses more than 2,000 characters', () => {
+    expect(parseCoordinates('51.77, 9.58'.padEnd(2001))).toEqual({
+      error: { kind: 'unsupported' },
+    });
+  });
+});
+
+describe('parseCoordinateField', () => {
+  test.each(['51.77', ' 51,77 ', '51.77n', 'N 51° 46.200', `51°46'12"`])(
+    'reads the latitude %j as 51.77',
+    text => {
+      expect(parseCoordinateField(text, 'lat')).toEqual({ value: 51.77 });
+    },
+  );
+
+  test('accepts 95 as a longitude', () => {
+    expect(parseCoordinateField('95', 'lon')).toEqual({ value: 95 });
+  });
+
+  test.each([
+    ['', 'empty'],
+    ['95', 'outOfRange'],
+    ['9.58 E', 'wrongAxis'],
+    ['51 9.58', 'unsupported'],
+    ['1e1', 'unsupported'],
+    ['0x10', 'unsupported'],
+  ])('refuses the latitude %j as %s', (text, kind) => {
+    expect(parseCoordinateField(text, 'lat')).toMatchObject({
+      error: { kind },
+    });
+  });
+});
+
+describe('isCoordinateInput', () => {
+  test.each(['51', 'N 51° 46', 'Latitude: 51', 'maps.app.goo.gl/abc'])(
+    'is true for %j',
+    text => {
+      expect(isCoordinateInput(text)).toBe(true);
+    },
+  );
+
+  test.each(['Kassel', 'St. Gallen', 'Biel/Bienne', 'Lyon 03'])(
+    'is false for %j',
+    text => {
+      expect(isCoordinateInput(text)).toBe(false);
+    },
+  );
+});

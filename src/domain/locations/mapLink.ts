@@ -1,0 +1,33 @@
+const NUMBER = String.raw`(-?\d{1,3}(?:\.\d+)?)`;
+const PAIR = `${NUMBER},[ +]?${NUMBER}`;
+
+/** In order of precedence: a link can hold both a marker and the centre of the view. */
+const LINK_PATTERNS = [
+  `!3d${NUMBER}!4d${NUMBER}`,
+  `[?&]mlat=${NUMBER}&mlon=${NUMBER}`,
+  `[?&](?:q|query|coordinate|destination|daddr)=(?:loc:)?${PAIR}(?!,)`,
+  `/(?:place|search)/${PAIR}(?!,)`,
+  `[?&]ll=${PAIR}(?!,)`,
+  `@${PAIR}`,
+  String.raw`#map=\d{1,2}/${NUMBER}/${NUMBER}`,
+  // In `geo:0,0?q=Kassel`, the pair is a placeholder.
+  String.raw`geo: ?(?!0,0\?q=)${PAIR}(?!,\d+,)`,
+].map(pattern => new RegExp(String.raw`${pattern}(?!\.?\d)`));
+
+export function containsLink(text: string): boolean {
+  return /:\/\/|\bgeo:|\bwww\.|\.[a-z]{2,3}\//i.test(text);
+}
+
+/** Returns the position in a map URL or a geo URI as `lat lon`, or null if it holds none. */
+export function extractLinkPair(link: string): string | null {
+  const decodedLink = link
+    .toLowerCase()
+    .replace(/%[2-7][0-9a-f]/g, decodeURIComponent);
+  for (const pattern of LINK_PATTERNS) {
+    const match = pattern.exec(decodedLink);
+    if (match) {
+      return match.slice(1).join(' ');
+    }
+  }
+  return null;
+}
