@@ -22,3 +22,9 @@ export function listDates(firstDate: string, dayCount: number): string[] {
     addDays(firstDate, index),
   );
 }
+
+/** Returns the day of the year of the ISO `date`; 1 January is 1. */
+export function getOrdinalDay(date: string): number {
+  const yearStart = `${date.slice(0, 'YYYY'.length)}-01-01`;
+  return (Date.parse(date) - Date.parse(yearStart)) / MS_PER_DAY + 1;
+}

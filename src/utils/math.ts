@@ -14,6 +14,17 @@ export function interpolateClamped(
   return range[0] + clampValue(ratio, 0, 1) * (range[1] - range[0]);
 }
 
+/** Returns the parabola through three values at the positions -1, 0 and 1 (Meeus 3.3). */
+export function createParabola(
+  first: number,
+  middle: number,
+  last: number,
+): (position: number) => number {
+  const slope = (last - first) / 2;
+  const curvature = (first + last) / 2 - middle;
+  return position => middle + position * (slope + position * curvature);
+}
+
 /** Returns the remainder in [0, divisor), also for a negative `value`. */
 export function computeModulo(value: number, divisor: number): number {
   return ((value % divisor) + divisor) % divisor;
