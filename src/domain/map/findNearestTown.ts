@@ -1,0 +1,58 @@
+import type { Coordinates } from '../../types/location';
+import type { Town, TownData, TownOffset } from '../../types/map';
+import { MAX_NAME_LENGTH } from '../locations/parseLocationName';
+import { findTownsInArea } from './findTownsInArea';
+import {
+  computeBearingDeg,
+  computeDistanceKm,
+  computeKmPerLonDegree,
+  KM_PER_LAT_DEGREE,
+} from './geometry';
+
+/** Growing radii keep the search small where towns are dense. */
+const SEARCH_RADII_KM = [10, 30, 100];
+
+/** Returns null if no town of at least `minPopulation` inhabitants is within 100 km. */
+export function findNearestTown(
+  data: TownData,
+  position: Coordinates,
+  minPopulation = 0,
+): TownOffset | null {
+  for (const radiusKm of SEARCH_RADII_KM) {
+    const [nearest] = findTownsInSquare(data, position, radiusKm, minPopulation)
+      .map(town => ({ town, distanceKm: computeDistanceKm(town, position) }))
+      .sort((first, second) => first.distanceKm - second.distanceKm);
+    if (nearest && nearest.distanceKm <= radiusKm) {
+      return {
+        ...nearest,
+        bearingDeg: computeBearingDeg(nearest.town, position),
+      };
+    }
+  }
+  return null;
+}
+
+/** Returns the name of the nearest town as a valid location name, or null if there is none. */
+export function proposeLocationName(
+  data: TownData,
+  position: Coordinates,
+): string | null {
+  const nearest = findNearestTown(data, position);
+  return nearest?.town.name.slice(0, MAX_NAME_LENGTH).trim() ?? null;
+}
+
+/** Returns the towns up to `radiusKm` north, south, east and west of `center`. */
+export function findTownsInSquare(
+  data: TownData,
+  center: Coordinates,
+  radiusKm: number,
+  minPopulation = 0,
+): Town[] {
+  const latRadiusDeg = radiusKm / KM_PER_LAT_DEGREE;
+  const lonRadiusDeg = radiusKm / computeKmPerLonDegree(center.lat);
+  return findTownsInArea(
+    data,
+    { center, latRadiusDeg, lonRadiusDeg },
+    minPopulation,
+  );
+}

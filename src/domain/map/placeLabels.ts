@@ -1,0 +1,108 @@
+import type { Point, Rectangle, Size, Town, TownLabel } from '../../types/map';
+
+type Placement = Pick<TownLabel, 'bounds' | 'textOrigin' | 'textAnchor'>;
+
+export const LABEL_FONT_SIZE = 12;
+export const MAJOR_LABEL_FONT_SIZE = 14;
+
+/** The distance from the centre of a dot to its text. */
+const LABEL_OFFSET = 7;
+const MAX_LABEL_COUNT = 22;
+const MAJOR_LABEL_COUNT = 3;
+const MIN_MAJOR_POPULATION = 10000;
+const LABEL_HEIGHT = 22;
+/** Upper estimates of the mean advance in Barlow SemiBold, in em. */
+const WIDE_LETTER_WIDTH = 0.82;
+const NARROW_LETTER_WIDTH = 0.35;
+const LETTER_WIDTH = 0.58;
+
+/**
+ * Labels the towns in the order of `candidates`, right of the dot if possible. A label is left out
+ * if it would cross the edge of `size`, an obstacle or an earlier label.
+ */
+export function placeLabels(
+  candidates: readonly { town: Town; dot: Point }[],
+  size: Size,
+  obstacles: readonly Rectangle[],
+): TownLabel[] {
+  const labels: TownLabel[] = [];
+  const occupied = [...obstacles];
+  for (const { town, dot } of candidates) {
+    const isMajor =
+      labels.length < MAJOR_LABEL_COUNT &&
+      town.population >= MIN_MAJOR_POPULATION;
+    const fontSize = isMajor ? MAJOR_LABEL_FONT_SIZE : LABEL_FONT_SIZE;
+    const textWidth = estimateTextWidth(town.name) * fontSize;
+    const placement = listPlacements(dot, textWidth).find(
+      ({ bounds }) =>
+        isInside(bounds, size) &&
+        !occupied.some(other => haveOverlap(bounds, other)),
+    );
+    if (placement) {
+      labels.push({ town, dot, isMajor, ...placement });
+      occupied.push(placement.bounds);
+    }
+    if (labels.length === MAX_LABEL_COUNT) {
+      break;
+    }
+  }
+  return labels;
+}
+
+export function haveOverlap(first: Rectangle, second: Rectangle): boolean {
+  return (
+    first.x < second.x + second.width &&
+    second.x < first.x + first.width &&
+    first.y < second.y + second.height &&
+    second.y < first.y + first.height
+  );
+}
+
+function estimateTextWidth(text: string): number {
+  const wideCount = text.match(/[mwæœ]/gi)?.length ?? 0;
+  const narrowCount = text.match(/[fijlrt ']/g)?.length ?? 0;
+  return (
+    wideCount * WIDE_LETTER_WIDTH +
+    narrowCount * NARROW_LETTER_WIDTH +
+    (text.length - wideCount - narrowCount) * LETTER_WIDTH
+  );
+}
+
+/** Returns the placements right of, left of, above and below the dot. */
+function listPlacements({ x, y }: Point, textWidth: number): Placement[] {
+  const width = textWidth + 2 * LABEL_OFFSET;
+  const beside = { y: y - LABEL_HEIGHT / 2, width, height: LABEL_HEIGHT };
+  const stacked = {
+    x: x - width / 2,
+    width,
+    height: LABEL_HEIGHT + LABEL_OFFSET,
+  };
+  return [
+    {
+      bounds: { ...beside, x: x - LABEL_OFFSET },
+      textOrigin: { x: x + LABEL_OFFSET, y },
+      textAnchor: 'start',
+    },
+    {
+      bounds: { ...beside, x: x + LABEL_OFFSET - width },
+      textOrigin: { x: x - LABEL_OFFSET, y },
+      textAnchor: 'end',
+    },
+    {
+      bounds: { ...stacked, y: y - LABEL_HEIGHT },
+      textOrigin: { x, y: y - LABEL_HEIGHT / 2 },
+      textAnchor: 'middle',
+    },
+    {
+      bounds: { ...stacked, y: y - LABEL_OFFSET },
+      textOrigin: { x, y: y + LABEL_HEIGHT / 2 },
+      textAnchor: 'middle',
+    },
+  ];
+}
+
+function isInside({ x, y, width, height }: Rectangle, size: Size): boolean {
+  return (
+    x >= 0 && y >= 0 && x + width <= size.width && y + height <= size.height
+  );
+}
