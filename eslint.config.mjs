@@ -3,7 +3,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import tseslint from 'typescript-eslint';
 
-const TEST_FILES = ['**/__tests__/**', 'test/**'];
+const TEST_FILES = ['**/__tests__/**/*.{ts,tsx}', 'test/**/*.{ts,tsx}'];
 
 const IO_PACKAGES = [
   '@notifee/react-native',

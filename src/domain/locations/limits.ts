@@ -1,0 +1,1 @@
+export const MAX_LOCATION_COUNT = 20;
