@@ -1,0 +1,31 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { computeDayForecast } from '../../domain/scoring/computeDayForecast';
+import type { Location } from '../../types/location';
+import type { DayForecast } from '../../types/score';
+import type { ForecastCache } from '../../types/weather';
+import type { RootState } from '../types';
+import { selectForecast } from './forecasts';
+
+// `forecast` is the first key, so the results are released when it is replaced.
+const getMemoizedDayForecast = weakMapMemoize(
+  (
+    forecast: ForecastCache,
+    location: Location,
+    date: string,
+    nightOffsetMin: number,
+  ) => computeDayForecast({ location, date, forecast, nightOffsetMin }),
+);
+
+/** Returns null when `date` needs weather data. */
+export function selectDayForecast(
+  state: RootState,
+  location: Location,
+  date: string,
+): DayForecast | null {
+  const forecast = selectForecast(state, location);
+  if (!forecast) {
+    return null;
+  }
+  const { nightOffsetMin } = state.settings;
+  return getMemoizedDayForecast(forecast, location, date, nightOffsetMin);
+}

@@ -1,0 +1,26 @@
+import type { Entitlement } from '../../types/billing';
+import { setEntitlement } from '../slices/entitlement';
+import type { AppThunk } from '../types';
+
+/** Stores `entitlement`, and cancels the alerts about future dates when premium has ended. */
+export function applyEntitlement(
+  entitlement: Entitlement,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { notifier }) => {
+    const hasExpired = getState().entitlement.premium && !entitlement.premium;
+    dispatch(setEntitlement(entitlement));
+    if (hasExpired) {
+      await notifier.cancelFuture();
+    }
+  };
+}
+
+/** An unreachable store keeps the last entitlement, even past `expiresAt`. */
+export function checkEntitlement(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { billing }) => {
+    const entitlement = await billing.getEntitlement().catch(() => null);
+    if (entitlement) {
+      await dispatch(applyEntitlement(entitlement));
+    }
+  };
+}

@@ -1,0 +1,55 @@
+import type { Unsubscribe } from '../../types/services';
+import { selectAccess } from '../selectors/access';
+import { selectIsForecastFresh } from '../selectors/forecasts';
+import type { AppThunk, RootState } from '../types';
+import { updateClock } from './clock';
+import { applyEntitlement, checkEntitlement } from './entitlement';
+import { refreshForecasts } from './forecasts';
+
+function countFreshForecasts(state: RootState): number {
+  return selectAccess(state).locations.filter(location =>
+    selectIsForecastFresh(state, location),
+  ).length;
+}
+
+/** The stores send no event when a subscription lapses, so `expiresAt` triggers a check. */
+function isEntitlementCheckDue({ entitlement, clock }: RootState): boolean {
+  const { premium, expiresAt } = entitlement;
+  return premium && expiresAt !== null && Date.parse(expiresAt) <= clock.now;
+}
+
+function handleMinuteTick(): AppThunk {
+  return (dispatch, getState) => {
+    const previousFreshCount = countFreshForecasts(getState());
+    dispatch(updateClock());
+    // Only the change from fresh to stale refreshes, so a failed request is never retried by timer.
+    if (countFreshForecasts(getState()) < previousFreshCount) {
+      void dispatch(refreshForecasts());
+    }
+    if (isEntitlementCheckDue(getState())) {
+      void dispatch(checkEntitlement());
+    }
+  };
+}
+
+function handleAppOpen(): AppThunk {
+  return dispatch => {
+    dispatch(updateClock());
+    void dispatch(checkEntitlement());
+    void dispatch(refreshForecasts());
+  };
+}
+
+/** Connects the store to the device's events for as long as the UI is mounted. */
+export function subscribeToDeviceEvents(): AppThunk<Unsubscribe> {
+  return (dispatch, _getState, { appLifecycle, billing, clock }) => {
+    const subscriptions = [
+      appLifecycle.subscribeToOpen(() => dispatch(handleAppOpen())),
+      clock.subscribeToTick(() => dispatch(handleMinuteTick())),
+      billing.onEntitlementChange(
+        entitlement => void dispatch(applyEntitlement(entitlement)),
+      ),
+    ];
+    return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  };
+}
