@@ -27,6 +27,7 @@ export const colors = {
   premiumEnd: '#4A4A2C',
 
   // Translucent layers, for use over the sky and over any surface.
+  transparent: '#00000000',
   shade: '#00000040',
   track: '#FFFFFF1F',
   highlight: '#F2B95026',

@@ -1,0 +1,11 @@
+import type { JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '../../theme/colors';
+
+export default function Divider(): JSX.Element {
+  return <View style={styles.divider} />;
+}
+
+const styles = StyleSheet.create({
+  divider: { height: 1, backgroundColor: colors.border },
+});

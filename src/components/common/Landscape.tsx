@@ -1,0 +1,61 @@
+import { memo, type JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+import horizon from '../../assets/art/horizon.json';
+import { colors } from '../../theme/colors';
+import { skyPalettes } from '../../theme/sky';
+import type { SkyState } from '../../types/astro';
+import GradientFill from './GradientFill';
+
+/** Quadratic residues scatter the stars without a visible pattern, the same on each render. */
+const STARS = Array.from({ length: 36 }, (_, index) => ({
+  cx: `${(index * index * 37 + index * 11) % 97}%`,
+  cy: `${14 + ((index * 29) % 53)}%`,
+  r: 0.5 + (index % 3) * 0.25,
+  opacity: 0.25 + (index % 4) * 0.12,
+}));
+
+interface LandscapeProps {
+  skyState: SkyState;
+}
+
+/** Fills its parent with the sky, above a horizon that blends into the screen's background. */
+export default memo(function Landscape({
+  skyState,
+}: LandscapeProps): JSX.Element {
+  const palette = skyPalettes[skyState];
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <GradientFill stops={palette.stops} direction="vertical" />
+      {skyState === 'night' && (
+        <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+          {STARS.map((star, index) => (
+            <Circle key={index} fill={colors.moon} {...star} />
+          ))}
+        </Svg>
+      )}
+      <View style={styles.horizon}>
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox="0 0 390 120"
+          preserveAspectRatio="none"
+        >
+          <Path d={horizon.far} fill={palette.farRidge} />
+          <Path d={horizon.middle} fill={palette.middleRidge} />
+          <Path d={horizon.near} fill={colors.background} />
+        </Svg>
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  // The overlap of 1 pt prevents a line of sky below the horizon at fractional heights.
+  horizon: {
+    position: 'absolute',
+    bottom: -1,
+    width: '100%',
+    aspectRatio: 390 / 120,
+  },
+});

@@ -1,0 +1,83 @@
+import type { JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, type ColorName } from '../../theme/colors';
+import { radii, sizes } from '../../theme/layout';
+import AppText from './AppText';
+import Icon, { type IconName } from './Icon';
+import Touchable from './Touchable';
+
+const SEGMENT_INSET = 3;
+
+interface Segment<Value> {
+  value: Value;
+  label: string;
+  icon?: IconName;
+  accessibilityLabel?: string;
+}
+
+interface SegmentedControlProps<Value> {
+  label: string;
+  segments: readonly Segment<Value>[];
+  selectedValue: Value;
+  onChange: (value: Value) => void;
+  background?: ColorName;
+}
+
+export default function SegmentedControl<Value extends string | number>({
+  label,
+  segments,
+  selectedValue,
+  onChange,
+  background = 'surface',
+}: SegmentedControlProps<Value>): JSX.Element {
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, { backgroundColor: colors[background] }]}
+    >
+      {segments.map(segment => {
+        const isSelected = segment.value === selectedValue;
+        const color = isSelected ? 'onPrimary' : 'textCaption';
+        return (
+          <Touchable
+            key={segment.value}
+            role="radio"
+            aria-label={segment.accessibilityLabel ?? segment.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(segment.value)}
+            style={styles.touchTarget}
+          >
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              {segment.icon && (
+                <Icon name={segment.icon} size={14} color={color} />
+              )}
+              <AppText variant="label" color={color}>
+                {segment.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', borderRadius: radii.control },
+  touchTarget: {
+    flexGrow: 1,
+    minWidth: 60,
+    minHeight: sizes.touchTarget,
+    padding: SEGMENT_INSET,
+  },
+  segment: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+    borderRadius: radii.control - SEGMENT_INSET,
+  },
+  selected: { backgroundColor: colors.primary },
+});

@@ -1,0 +1,125 @@
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type JSX,
+  type ReactNode,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors } from '../../theme/colors';
+import { radii, spacing } from '../../theme/layout';
+import AppText from './AppText';
+import IconButton from './IconButton';
+import { DismissingBackdrop, InertBackdrop } from './SheetBackdrop';
+import { useUiServices } from './UiServicesContext';
+
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+
+interface SheetProps {
+  title: string;
+  /**
+   * `menu` fits and scrolls its content, and closes on a drag or a backdrop press.
+   * `form` has the full height, leaves scrolling to its content, and closes only when it is unmounted.
+   */
+  variant?: 'menu' | 'form';
+  /** Called for the close button, Android's back button and a dismissal by gesture. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A modal bottom sheet that is open while it is mounted. */
+export default function Sheet({
+  title,
+  variant = 'menu',
+  onClose,
+  children,
+}: SheetProps): JSX.Element {
+  const { t } = useTranslation();
+  const { backButton } = useUiServices();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheetModal>(null);
+  const isMenu = variant === 'menu';
+  const requestClose = useEffectEvent(onClose);
+
+  useEffect(() => {
+    const sheet = sheetRef.current;
+    sheet?.present();
+    return () => sheet?.dismiss();
+  }, []);
+
+  useEffect(
+    () => backButton.subscribeToPress(() => requestClose()),
+    [backButton],
+  );
+
+  function handleDismiss(): void {
+    // The library also reports the end of the closing animation that follows an unmount.
+    if (sheetRef.current) {
+      onClose();
+    }
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <AppText role="heading" variant="subtitle" style={styles.title}>
+        {title}
+      </AppText>
+      <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+    </View>
+  );
+
+  return (
+    <BottomSheetModal
+      ref={sheetRef}
+      accessible={false}
+      stackBehavior="push"
+      topInset={insets.top + spacing.gap}
+      snapPoints={isMenu ? undefined : FULL_HEIGHT_SNAP_POINTS}
+      enableDynamicSizing={isMenu}
+      enablePanDownToClose={isMenu}
+      enableContentPanningGesture={isMenu}
+      keyboardBehavior={isMenu ? 'interactive' : 'extend'}
+      keyboardBlurBehavior="restore"
+      backdropComponent={isMenu ? DismissingBackdrop : InertBackdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+      onDismiss={handleDismiss}
+    >
+      {isMenu ? (
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          {header}
+          <View
+            style={[
+              styles.menuContent,
+              { paddingBottom: insets.bottom + spacing.screen },
+            ]}
+          >
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      ) : (
+        <>
+          {header}
+          {children}
+        </>
+      )}
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: { backgroundColor: colors.surface, borderRadius: radii.sheet },
+  handle: { width: 40, backgroundColor: colors.textCaption },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gap,
+    paddingHorizontal: spacing.screen,
+    paddingBottom: 10,
+  },
+  title: { flex: 1 },
+  menuContent: { gap: spacing.gap, paddingHorizontal: spacing.screen },
+});

@@ -1,0 +1,74 @@
+import type { JSX, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { clampValue } from '../../utils/math';
+import IconButton from './IconButton';
+import { useUiServices } from './UiServicesContext';
+
+const VARIANTS = {
+  amount: {
+    decrementIcon: 'minus',
+    incrementIcon: 'plus',
+    background: 'surfaceRaised',
+  },
+  sequence: {
+    decrementIcon: 'chevron-left',
+    incrementIcon: 'chevron-right',
+    background: 'shade',
+  },
+} as const;
+
+interface StepperProps {
+  variant: keyof typeof VARIANTS;
+  value: number;
+  range: { min: number; max: number; step: number };
+  onChange: (value: number) => void;
+  decrementLabel: string;
+  incrementLabel: string;
+  /** The display of `value`, between the buttons. */
+  children: ReactNode;
+}
+
+export default function Stepper({
+  variant,
+  value,
+  range,
+  onChange,
+  decrementLabel,
+  incrementLabel,
+  children,
+}: StepperProps): JSX.Element {
+  const { haptics } = useUiServices();
+  const { decrementIcon, incrementIcon, background } = VARIANTS[variant];
+
+  function changeValue(delta: number): void {
+    haptics.triggerSelection();
+    onChange(clampValue(value + delta, range.min, range.max));
+  }
+
+  return (
+    <View style={styles.row}>
+      <IconButton
+        icon={decrementIcon}
+        label={decrementLabel}
+        background={background}
+        isDisabled={value <= range.min}
+        onPress={() => changeValue(-range.step)}
+      />
+      <View aria-live="polite" style={styles.value}>
+        {children}
+      </View>
+      <IconButton
+        icon={incrementIcon}
+        label={incrementLabel}
+        background={background}
+        isDisabled={value >= range.max}
+        onPress={() => changeValue(range.step)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  value: { flex: 1, alignItems: 'center' },
+});
