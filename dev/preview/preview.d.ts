@@ -1,0 +1,9 @@
+import type { FakeDevice } from '../fakes/createFakeDevice';
+
+declare global {
+  interface Window {
+    /** Set in the app's window, for the control panel and for browser automation. */
+    fakeDevice: FakeDevice;
+    scenarioNames: string[];
+  }
+}

@@ -1,0 +1,40 @@
+import { AppRegistry, TextInput } from 'react-native';
+import { name as appName } from '../../app.json';
+import { registerApp } from '../../src/registerApp';
+import { createFakeDevice } from '../fakes/createFakeDevice';
+import { createFakeServices } from '../fakes/createFakeServices';
+import { buildDeviceState } from '../sampleData';
+import { loadDeviceState, saveDeviceState } from './deviceStorage';
+import { getScenario, SCENARIO_NAMES } from './scenarios/registry';
+import { runScenarioSteps } from './scenarios/runScenarioSteps';
+import { showSystemBars } from './showSystemBars';
+
+// BottomSheetTextInput calls this function, which react-native-web lacks.
+Object.assign(TextInput.State, {
+  currentlyFocusedInput: () => document.activeElement,
+});
+
+/** Starts the app on the saved device state, or on `?scenario=NAME` with an optional `&language=CODE`. */
+export async function startApp(rootElement: HTMLElement): Promise<void> {
+  const query = new URLSearchParams(window.location.search);
+  const scenarioName = query.get('scenario');
+  const scenario = scenarioName === null ? null : getScenario(scenarioName);
+  const languageCode = query.get('language') ?? 'en';
+  const device = createFakeDevice(
+    scenario
+      ? buildDeviceState({ languageCode, ...scenario.setup })
+      : loadDeviceState(),
+  );
+  window.addEventListener('pagehide', () => saveDeviceState(device.getState()));
+  window.fakeDevice = device;
+  window.scenarioNames = SCENARIO_NAMES;
+  window.frameElement?.dispatchEvent(new Event('appstart'));
+
+  showSystemBars(device);
+  registerApp(createFakeServices(device));
+  AppRegistry.runApplication(appName, { rootTag: rootElement });
+  if (scenario) {
+    await runScenarioSteps(scenario, device);
+  }
+  document.body.dataset.ready = 'true';
+}
