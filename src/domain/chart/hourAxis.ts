@@ -1,0 +1,36 @@
+import type { TimeRange } from '../../types/time';
+import { MS_PER_HOUR } from '../../utils/calendar';
+import { interpolateClamped } from '../../utils/math';
+import { formatClockTime } from '../format/formatTime';
+
+export interface HourTick {
+  time: number;
+  label: string;
+}
+
+/** Maps `timestamp` onto an axis from 0 to `width` that spans `range`, clamped to its ends. */
+export function convertTimeToX(
+  timestamp: number,
+  range: TimeRange,
+  width: number,
+): number {
+  return interpolateClamped(timestamp, [range.start, range.end], [0, width]);
+}
+
+/** Returns the two digits of the local hour, such as "06". */
+export function formatHourLabel(timeZone: string, timestamp: number): string {
+  return formatClockTime(timeZone, timestamp).slice(0, 'HH'.length);
+}
+
+/** Returns the hours of a date's `range` whose local hour is a multiple of `stepHours`. */
+export function listHourTicks(
+  timeZone: string,
+  range: TimeRange,
+  stepHours: number,
+): HourTick[] {
+  const hourCount = Math.ceil((range.end - range.start) / MS_PER_HOUR);
+  return Array.from({ length: hourCount }, (_, index) => {
+    const time = range.start + index * MS_PER_HOUR;
+    return { time, label: formatHourLabel(timeZone, time) };
+  }).filter(tick => Number(tick.label) % stepHours === 0);
+}
