@@ -17,7 +17,7 @@ interface PeriodicTermWithDistance extends PeriodicTerm {
   cosine: number;
 }
 
-/** The first 39 rows of table 47.A: each longitude term above 0.001°. */
+/** The first 49 rows of table 47.A: each longitude term above 0.0005°. */
 export const LONGITUDE_AND_DISTANCE_TERMS: readonly PeriodicTermWithDistance[] =
   [
     { D: 0, M: 0, Mp: 1, F: 0, sine: 6288774, cosine: -20905355 },
@@ -59,9 +59,19 @@ export const LONGITUDE_AND_DISTANCE_TERMS: readonly PeriodicTermWithDistance[] =
     { D: 2, M: 0, Mp: 0, F: 2, sine: -1595, cosine: 0 },
     { D: 4, M: -1, Mp: -1, F: 0, sine: 1215, cosine: -3958 },
     { D: 0, M: 0, Mp: 2, F: 2, sine: -1110, cosine: 0 },
+    { D: 3, M: 0, Mp: -1, F: 0, sine: -892, cosine: 3258 },
+    { D: 2, M: 1, Mp: 1, F: 0, sine: -810, cosine: 2616 },
+    { D: 4, M: -1, Mp: -2, F: 0, sine: 759, cosine: -1897 },
+    { D: 0, M: 2, Mp: -1, F: 0, sine: -713, cosine: -2117 },
+    { D: 2, M: 2, Mp: -1, F: 0, sine: -700, cosine: 2354 },
+    { D: 2, M: 1, Mp: -2, F: 0, sine: 691, cosine: 0 },
+    { D: 2, M: -1, Mp: 0, F: -2, sine: 596, cosine: 0 },
+    { D: 4, M: 0, Mp: 1, F: 0, sine: 549, cosine: -1423 },
+    { D: 0, M: 0, Mp: 4, F: 0, sine: 537, cosine: -1117 },
+    { D: 4, M: -1, Mp: 0, F: 0, sine: 520, cosine: -1571 },
   ];
 
-/** The first 28 rows of table 47.B. */
+/** The first 34 rows of table 47.B: each term above 0.0005°. */
 export const LATITUDE_TERMS: readonly PeriodicTerm[] = [
   { D: 0, M: 0, Mp: 0, F: 1, sine: 5128122 },
   { D: 0, M: 0, Mp: 1, F: 1, sine: 280602 },
@@ -91,4 +101,10 @@ export const LATITUDE_TERMS: readonly PeriodicTerm[] = [
   { D: 0, M: 1, Mp: 0, F: -1, sine: -1344 },
   { D: 1, M: 0, Mp: 0, F: -1, sine: -1335 },
   { D: 0, M: 0, Mp: 3, F: 1, sine: 1107 },
+  { D: 4, M: 0, Mp: 0, F: -1, sine: 1021 },
+  { D: 4, M: 0, Mp: -1, F: 1, sine: 833 },
+  { D: 0, M: 0, Mp: 1, F: -3, sine: 777 },
+  { D: 4, M: 0, Mp: -2, F: 1, sine: 671 },
+  { D: 2, M: 0, Mp: 0, F: -3, sine: 607 },
+  { D: 2, M: 0, Mp: 2, F: -1, sine: 596 },
 ];

@@ -4,7 +4,6 @@ import { RADIANS_PER_DEGREE } from '../../utils/math';
 import {
   convertToEquatorial,
   createAltitudeFunction,
-  EARTH_RADIUS_KM,
   type EclipticPosition,
 } from './coordinates';
 import { computeMoonPosition } from './moonPosition';
@@ -14,7 +13,7 @@ import { computeSunPosition } from './sunPosition';
 /** The sky keeps its twilight colours while the sun is just above the horizon. */
 const DAY_SKY_ALTITUDE_DEG = 3;
 
-function computeTopocentricAltitude(
+function computeAltitudeDeg(
   position: EclipticPosition,
   { lat, lon }: Coordinates,
   timestamp: number,
@@ -24,9 +23,10 @@ function computeTopocentricAltitude(
     timestamp,
     lon,
   );
-  const altitude = createAltitudeFunction(lat)(hourAngle, declination);
-  const parallax = (EARTH_RADIUS_KM / distanceKm) * Math.cos(altitude);
-  return (altitude - parallax) / RADIANS_PER_DEGREE;
+  const computeAltitude = createAltitudeFunction(lat);
+  return (
+    computeAltitude(hourAngle, declination, distanceKm) / RADIANS_PER_DEGREE
+  );
 }
 
 /** Returns the altitude of the sun's centre in degrees, without refraction. */
@@ -34,11 +34,7 @@ export function computeSunAltitude(
   observer: Coordinates,
   timestamp: number,
 ): number {
-  return computeTopocentricAltitude(
-    computeSunPosition(timestamp),
-    observer,
-    timestamp,
-  );
+  return computeAltitudeDeg(computeSunPosition(timestamp), observer, timestamp);
 }
 
 /** Returns the altitude of the moon's centre in degrees, with parallax and without refraction. */
@@ -46,7 +42,7 @@ export function computeMoonAltitude(
   observer: Coordinates,
   timestamp: number,
 ): number {
-  return computeTopocentricAltitude(
+  return computeAltitudeDeg(
     computeMoonPosition(timestamp),
     observer,
     timestamp,

@@ -9,7 +9,6 @@ import { getMidpoint } from '../../utils/timeRange';
 import {
   convertToEquatorial,
   createAltitudeFunction,
-  EARTH_RADIUS_KM,
   normalizeAngle,
   type EclipticPosition,
 } from './coordinates';
@@ -30,7 +29,7 @@ export interface PositionSamples {
  * and 0 is the upper transit nearest to the middle of the range.
  */
 export interface Trajectory {
-  /** Returns the geocentric altitude of the body's centre. */
+  /** Returns the altitude of the body's centre, without refraction. */
   getAltitude: (timestamp: number) => number;
   /** Returns the apparent altitude of the upper limb near the horizon, which is 0 at rise and set. */
   getLimbAltitude: (timestamp: number) => number;
@@ -86,16 +85,17 @@ export function createTrajectory(
 
   function getAltitude(timestamp: number): number {
     const position = (timestamp - midpoint) / halfDuration;
-    return computeAltitude(getHourAngle(position), getDeclination(position));
+    return computeAltitude(
+      getHourAngle(position),
+      getDeclination(position),
+      getDistanceKm(position),
+    );
   }
 
   function getLimbAltitude(timestamp: number): number {
-    const distanceKm = getDistanceKm((timestamp - midpoint) / halfDuration);
-    const semidiameter = bodyRadiusKm / distanceKm;
-    const parallax = EARTH_RADIUS_KM / distanceKm;
-    return (
-      getAltitude(timestamp) + semidiameter - parallax + HORIZON_REFRACTION
-    );
+    const semidiameter =
+      bodyRadiusKm / getDistanceKm((timestamp - midpoint) / halfDuration);
+    return getAltitude(timestamp) + semidiameter + HORIZON_REFRACTION;
   }
 
   // The hour angle is almost linear, so one Newton step follows the linear estimate.
