@@ -1,7 +1,10 @@
 import type { TimeRange } from '../types/time';
 import { formatIsoDate, MS_PER_DAY, MS_PER_MINUTE } from './calendar';
 
+const MAX_CACHED_OFFSET_COUNT = 256;
+
 const formattersByZone = new Map<string, Intl.DateTimeFormat>();
+const offsetsByZoneAndDay = new Map<string, number>();
 
 /** Constructing a formatter is slow on Hermes, so each zone has one. Throws for an unknown zone. */
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
@@ -31,14 +34,37 @@ export function isKnownTimeZone(timeZone: string): boolean {
 }
 
 /** Parses the formatted digits, because `formatToParts` mislabels its parts on iOS. */
-export function getUtcOffsetMinutes(
-  timeZone: string,
-  timestamp: number,
-): number {
+function readUtcOffsetMinutes(timeZone: string, timestamp: number): number {
   const digits = getFormatter(timeZone).format(timestamp).match(/\d+/g) ?? [];
   const [month = NaN, day, year = NaN, hour, minute] = digits.map(Number);
   const wallClock = Date.UTC(year, month - 1, day, hour, minute);
   return wallClock / MS_PER_MINUTE - Math.floor(timestamp / MS_PER_MINUTE);
+}
+
+/** Returns the offset at the start of a UTC day, which `dayIndex` counts from the epoch. */
+function getOffsetAtDayStart(timeZone: string, dayIndex: number): number {
+  const key = `${timeZone} ${dayIndex}`;
+  let offset = offsetsByZoneAndDay.get(key);
+  if (offset === undefined) {
+    if (offsetsByZoneAndDay.size >= MAX_CACHED_OFFSET_COUNT) {
+      offsetsByZoneAndDay.clear();
+    }
+    offset = readUtcOffsetMinutes(timeZone, dayIndex * MS_PER_DAY);
+    offsetsByZoneAndDay.set(key, offset);
+  }
+  return offset;
+}
+
+/** `Intl` is slow, so it formats `timestamp` itself only on a UTC day in which the offset changes. */
+export function getUtcOffsetMinutes(
+  timeZone: string,
+  timestamp: number,
+): number {
+  const dayIndex = Math.floor(timestamp / MS_PER_DAY);
+  const offset = getOffsetAtDayStart(timeZone, dayIndex);
+  return offset === getOffsetAtDayStart(timeZone, dayIndex + 1)
+    ? offset
+    : readUtcOffsetMinutes(timeZone, timestamp);
 }
 
 /** Returns the timestamp whose UTC fields equal the wall clock of `timeZone` at `timestamp`. */
