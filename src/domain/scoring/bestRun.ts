@@ -3,39 +3,37 @@ import { MS_PER_MINUTE } from '../../utils/calendar';
 
 export const MIN_WINDOW_MS = 60 * MS_PER_MINUTE;
 
-export interface ScoredRange extends TimeRange {
+interface ScoredRange extends TimeRange {
   score: number;
 }
 
 /**
  * Returns the contiguous run of at least 60 min with the highest rounded mean score: the longest of
- * equals, then the earliest. `slots` are ascending and of equal duration, and may have gaps.
+ * equals, then the earliest. `slots` are ascending, last 10 min each and may have gaps.
  */
 export function findBestRun(slots: readonly ScoredRange[]): ScoredRange | null {
-  let best: ScoredRange | null = null;
+  let best = { start: 0, end: 0, score: -Infinity };
 
-  for (const [firstIndex, { start }] of slots.entries()) {
-    let end = start;
-    let scoreSum = 0;
-    for (let slotCount = 1; ; slotCount++) {
-      const slot = slots[firstIndex + slotCount - 1];
-      if (slot?.start !== end) {
-        break;
-      }
-      end = slot.end;
-      scoreSum += slot.score;
-      if (end - start < MIN_WINDOW_MS) {
-        continue;
-      }
+  slots.forEach((firstSlot, firstIndex) => {
+    const { start } = firstSlot;
+    let { end, score: scoreSum } = firstSlot;
+    let slotCount = 1;
+    let nextSlot = slots[firstIndex + slotCount];
+
+    while (nextSlot?.start === end) {
+      end = nextSlot.end;
+      scoreSum += nextSlot.score;
+      slotCount++;
+      nextSlot = slots[firstIndex + slotCount];
+
       const score = Math.round(scoreSum / slotCount);
-      if (
-        !best ||
+      const isBetter =
         score > best.score ||
-        (score === best.score && end - start > best.end - best.start)
-      ) {
+        (score === best.score && end - start > best.end - best.start);
+      if (isBetter && end - start >= MIN_WINDOW_MS) {
         best = { start, end, score };
       }
     }
-  }
-  return best;
+  });
+  return best.score === -Infinity ? null : best;
 }
