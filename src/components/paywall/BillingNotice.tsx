@@ -1,0 +1,36 @@
+import type { JSX } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { BillingFailure } from '../../domain/billing/billingFailure';
+import { spacing } from '../../theme/layout';
+import Notice from '../common/Notice';
+
+const FAILURE_ICONS = {
+  cancelled: { icon: 'information-outline', iconColor: 'info' },
+  nothingToRestore: { icon: 'information-outline', iconColor: 'info' },
+  pending: { icon: 'clock-outline', iconColor: 'sun' },
+  refused: { icon: 'alert-circle-outline', iconColor: 'error' },
+  unavailable: { icon: 'store-off-outline', iconColor: 'sun' },
+} as const;
+
+interface BillingNoticeProps {
+  failure: BillingFailure;
+}
+
+export default function BillingNotice({
+  failure,
+}: BillingNoticeProps): JSX.Element {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="alert" style={styles.notice}>
+      <Notice
+        {...FAILURE_ICONS[failure]}
+        message={t(`paywall.failure.${failure}`)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginBottom: spacing.gap },
+});

@@ -1,0 +1,34 @@
+import type { JSX } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing } from '../../theme/layout';
+import AppText from '../common/AppText';
+import Landscape from '../common/Landscape';
+
+/** Grows into the height that the rest of Paywall leaves free. */
+export default function PaywallHero(): JSX.Element {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.hero}>
+      <Landscape skyState="twilight" />
+      <AppText variant="overline" color="accent">
+        {t('common.premiumName')}
+      </AppText>
+      <AppText role="heading" variant="title" style={styles.title}>
+        {t('paywall.title')}
+      </AppText>
+      <AppText variant="secondary">{t('paywall.subtitle')}</AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    flexGrow: 1,
+    paddingTop: 8,
+    paddingLeft: 24,
+    paddingRight: spacing.screen + sizes.touchTarget,
+    paddingBottom: 112,
+  },
+  title: { fontSize: 32, lineHeight: 38 },
+});
