@@ -17,16 +17,24 @@ const STARS = Array.from({ length: 36 }, (_, index) => ({
 
 interface LandscapeProps {
   skyState: SkyState;
+  /** Limits the gradient to this height from the bottom, so text above it stays on dark sky. */
+  gradientHeight?: number;
 }
 
 /** Fills its parent with the sky, above a horizon that blends into the screen's background. */
 export default memo(function Landscape({
   skyState,
+  gradientHeight,
 }: LandscapeProps): JSX.Element {
   const palette = skyPalettes[skyState];
   return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
-      <GradientFill stops={palette.stops} direction="vertical" />
+    <View
+      aria-hidden
+      style={[styles.sky, { backgroundColor: palette.stops[0].color }]}
+    >
+      <View style={{ height: gradientHeight ?? '100%' }}>
+        <GradientFill stops={palette.stops} direction="vertical" />
+      </View>
       {skyState === 'night' && (
         <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
           {STARS.map((star, index) => (
@@ -51,6 +59,7 @@ export default memo(function Landscape({
 });
 
 const styles = StyleSheet.create({
+  sky: { position: 'absolute', inset: 0, justifyContent: 'flex-end' },
   // The overlap of 1 pt prevents a line of sky below the horizon at fractional heights.
   horizon: {
     position: 'absolute',

@@ -1,0 +1,46 @@
+import { memo, type JSX } from 'react';
+import Svg, { Rect } from 'react-native-svg';
+import { getScoreBand } from '../../domain/scoreBand';
+import { colors } from '../../theme/colors';
+import { getScoreColorName } from '../../theme/scoreColor';
+import type { ScoreHour } from '../../types/score';
+import { interpolateClamped } from '../../utils/math';
+
+const HEIGHT = 28;
+const MIN_BAR_HEIGHT = 2;
+
+interface DayBarsProps {
+  hours: readonly ScoreHour[];
+  width: number;
+}
+
+/** One bar per hour. Good hours are opaque, and an hour of legal night is a dot. */
+export default memo(function DayBars({
+  hours,
+  width,
+}: DayBarsProps): JSX.Element {
+  const step = width / hours.length;
+  return (
+    <Svg width={width} height={HEIGHT}>
+      {hours.map(({ time, score, night }, index) => {
+        const height = interpolateClamped(
+          score,
+          [20, 100],
+          [MIN_BAR_HEIGHT, HEIGHT],
+        );
+        return (
+          <Rect
+            key={time}
+            x={index * step}
+            y={HEIGHT - height}
+            width={(step * 2) / 3}
+            height={height}
+            rx={1}
+            fill={colors[night ? 'textCaption' : getScoreColorName(score)]}
+            opacity={getScoreBand(score) === 'good' ? 1 : 0.55}
+          />
+        );
+      })}
+    </Svg>
+  );
+});

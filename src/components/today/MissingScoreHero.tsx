@@ -1,0 +1,25 @@
+import type { JSX } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import AppText from '../common/AppText';
+import HeroLayout from './HeroLayout';
+
+export default function MissingScoreHero(): JSX.Element {
+  const { t } = useTranslation();
+  return (
+    <HeroLayout score={null}>
+      <AppText role="heading" variant="subtitle" style={styles.title}>
+        {t('weather.needsDataTitle')}
+      </AppText>
+      <AppText variant="secondary" style={styles.message}>
+        {t('today.missingData.astroNote')}
+      </AppText>
+    </HeroLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { marginTop: 20 },
+  // The margin keeps a long text above the bright part of the sky.
+  message: { marginBottom: 36 },
+});
