@@ -5,6 +5,8 @@ import { forecastRequestsSlice } from './slices/forecastRequests';
 import { forecastsSlice } from './slices/forecasts';
 import { locationsSlice } from './slices/locations';
 import { noticesSlice } from './slices/notices';
+import { notificationPermissionSlice } from './slices/notificationPermission';
+import { promptsSlice } from './slices/prompts';
 import { selectionSlice } from './slices/selection';
 import { sentAlertsSlice } from './slices/sentAlerts';
 import { settingsSlice } from './slices/settings';
@@ -16,6 +18,8 @@ export const rootReducer = combineSlices(
   forecastsSlice,
   locationsSlice,
   noticesSlice,
+  notificationPermissionSlice,
+  promptsSlice,
   selectionSlice,
   sentAlertsSlice,
   settingsSlice,

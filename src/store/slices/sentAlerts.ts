@@ -1,4 +1,5 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { getAlertId } from '../../domain/alerts/alertId';
 import type { SentAlert } from '../../types/alert';
 
 const initialState: SentAlert[] = [];
@@ -6,5 +7,13 @@ const initialState: SentAlert[] = [];
 export const sentAlertsSlice = createSlice({
   name: 'sentAlerts',
   initialState,
-  reducers: {},
+  reducers: {
+    addSentAlert(sentAlerts, action: PayloadAction<SentAlert>) {
+      sentAlerts.push(action.payload);
+    },
+    removeSentAlert: (sentAlerts, { payload }: PayloadAction<SentAlert>) =>
+      sentAlerts.filter(alert => getAlertId(alert) !== getAlertId(payload)),
+  },
 });
+
+export const { addSentAlert, removeSentAlert } = sentAlertsSlice.actions;

@@ -5,6 +5,8 @@ import type { AppThunk, RootState } from '../types';
 import { updateClock } from './clock';
 import { applyEntitlement, checkEntitlement } from './entitlement';
 import { refreshForecasts } from './forecasts';
+import { checkNotificationPermission } from './notificationPermission';
+import { recordAppOpen } from './prompts';
 
 function countFreshForecasts(state: RootState): number {
   return selectAccess(state).locations.filter(location =>
@@ -35,6 +37,8 @@ function handleMinuteTick(): AppThunk {
 function handleAppOpen(): AppThunk {
   return dispatch => {
     dispatch(updateClock());
+    dispatch(recordAppOpen());
+    void dispatch(checkNotificationPermission());
     void dispatch(checkEntitlement());
     void dispatch(refreshForecasts());
   };

@@ -1,0 +1,48 @@
+import { listExpiredAlerts } from '../../domain/alerts/alertHistory';
+import { buildAlert, buildAlertRecord } from '../../domain/alerts/buildAlert';
+import { selectAlertCandidate } from '../selectors/alerts';
+import { addSentAlert, removeSentAlert } from '../slices/sentAlerts';
+import type { AppThunk } from '../types';
+import { updateClock } from './clock';
+import { checkNotificationPermission } from './notificationPermission';
+import { saveState } from './persistence';
+
+export function pruneSentAlerts(): AppThunk {
+  return (dispatch, getState) => {
+    const { sentAlerts, clock } = getState();
+    for (const record of listExpiredAlerts(sentAlerts, clock.now)) {
+      dispatch(removeSentAlert(record));
+    }
+  };
+}
+
+/**
+ * Sends at most one alert. Its record is stored first, so a terminated process cannot send it twice.
+ * When the write or the delivery fails, the record is removed and the next run tries again.
+ */
+export function sendDueAlert(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { notifier, t }) => {
+    await dispatch(checkNotificationPermission());
+    dispatch(updateClock());
+
+    // No `await` may separate the selection from `addSentAlert`: a concurrent run must see the record.
+    const candidate = selectAlertCandidate(getState());
+    if (!candidate) {
+      return;
+    }
+    const { now, deviceTimeZone } = getState().clock;
+    const record = buildAlertRecord(candidate.dayScore, now);
+    dispatch(addSentAlert(record));
+
+    const isSaved = await dispatch(saveState());
+    if (!isSaved) {
+      dispatch(removeSentAlert(record));
+      return;
+    }
+    try {
+      await notifier.schedule(buildAlert(t, candidate, deviceTimeZone));
+    } catch {
+      dispatch(removeSentAlert(record));
+    }
+  };
+}
