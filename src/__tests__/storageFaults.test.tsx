@@ -1,0 +1,46 @@
+import { screen } from '@testing-library/react-native';
+import { buildDeviceState } from '../../dev/sampleData';
+import { readStoredSlice } from '../../test/createTestStore';
+import { pressControl, renderApp } from '../../test/renderApp';
+
+describe('a failed read', () => {
+  test('shows an error instead of onboarding', async () => {
+    await renderApp({ storageMode: 'readFailure' });
+
+    expect(screen.getByText('Your data could not be opened')).toBeOnTheScreen();
+  });
+
+  test('writes nothing', async () => {
+    const device = await renderApp({ storageMode: 'readFailure' });
+
+    expect(device.getState().storageEntries).toEqual(
+      buildDeviceState().storageEntries,
+    );
+  });
+
+  test('opens the stored location after a successful retry', async () => {
+    const device = await renderApp({ storageMode: 'readFailure' });
+    device.updateState({ storageMode: 'available' });
+
+    await pressControl('Try again');
+
+    expect(screen.getByText('Solling North')).toBeOnTheScreen();
+  });
+});
+
+describe('a full disk', () => {
+  test('tells the user that a change is not saved', async () => {
+    await renderApp({ storageMode: 'writeFailure' });
+
+    expect(screen.getByText(/is not saved/)).toBeOnTheScreen();
+  });
+
+  test('loses nothing when a retry succeeds', async () => {
+    const device = await renderApp({ storageMode: 'writeFailure' });
+    device.updateState({ storageMode: 'available' });
+
+    await pressControl('Try again');
+
+    expect(readStoredSlice(device, 'forecasts')).toHaveLength(1);
+  });
+});
