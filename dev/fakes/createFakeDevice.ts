@@ -23,6 +23,7 @@ export interface FakeDeviceState {
   timeZone: string;
   languageCode: string;
   countryCode: string;
+  isInForeground: boolean;
   weatherMode:
     'generated' | 'slow' | 'timeout' | 'errorStatus' | 'offline' | 'live';
   /** Replaces these variables in every generated sample. */
@@ -64,6 +65,7 @@ const DEFAULT_STATE: FakeDeviceState = {
   timeZone: 'Europe/Berlin',
   languageCode: 'en',
   countryCode: 'DE',
+  isInForeground: true,
   weatherMode: 'generated',
   weatherOverrides: {},
   position: { lat: 51.77, lon: 9.58 },

@@ -27,6 +27,7 @@ function createFakeLinks(device: FakeDevice): Links {
 export function createFakeServices(device: FakeDevice): Services & UiServices {
   return {
     appLifecycle: {
+      isInForeground: () => device.getState().isInForeground,
       subscribeToOpen(listener) {
         listener();
         return device.appOpens.subscribe(listener);

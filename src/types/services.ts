@@ -43,6 +43,7 @@ export interface AppLifecycle {
    * change from the background to the foreground. A system dialog over the app is not such a change.
    */
   subscribeToOpen: (listener: () => void) => Unsubscribe;
+  isInForeground: () => boolean;
 }
 
 export interface DeviceLocale {

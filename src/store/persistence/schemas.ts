@@ -29,7 +29,7 @@ export const settingsSchema = z.object({
   units: z.enum(WIND_UNITS),
   notifyEnabled: z.boolean(),
   notifyThreshold: createSettingSchema('notifyThreshold'),
-  notifySpecies: z.array(scoreIdSchema),
+  notifySpecies: z.array(scoreIdSchema).min(1),
   leadDays: createSettingSchema('leadDays'),
   limitRepeatAlerts: z.boolean(),
   nightOffsetMin: createSettingSchema('nightOffsetMin'),
