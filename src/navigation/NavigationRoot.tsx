@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   DarkTheme,
   NavigationContainer,
@@ -6,6 +5,7 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import { useEffect, useState, type JSX } from 'react';
+import SheetProvider from '../components/common/SheetProvider';
 import { useAppDispatch } from '../hooks/useAppStore';
 import NightOffsetPrompt from '../screens/connected/NightOffsetPrompt';
 import SaveFailureBanner from '../screens/connected/SaveFailureBanner';
@@ -51,10 +51,10 @@ export default function NavigationRoot(): JSX.Element {
       theme={NAVIGATION_THEME}
       onReady={() => setIsReady(true)}
     >
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <RootStack />
         <NightOffsetPrompt />
-      </BottomSheetModalProvider>
+      </SheetProvider>
       <SaveFailureBanner />
     </NavigationContainer>
   );

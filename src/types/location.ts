@@ -15,6 +15,9 @@ export interface Location extends Coordinates {
   createdAt: string;
 }
 
+/** A validated name and position. */
+export type LocationInput = Pick<Location, 'name' | 'lat' | 'lon'>;
+
 /** The reason why the device returned no position. */
 export type PositionError = 'denied' | 'blocked' | 'timeout' | 'unavailable';
 

@@ -14,6 +14,7 @@ import { radii, spacing } from '../../theme/layout';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import { DismissingBackdrop, InertBackdrop } from './SheetBackdrop';
+import { useSheetStackEntry } from './SheetStackContext';
 import { useUiServices } from './UiServicesContext';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
@@ -41,6 +42,7 @@ export default function Sheet({
   const { backButton } = useUiServices();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
+  const { isCovered } = useSheetStackEntry();
   const isMenu = variant === 'menu';
   const requestClose = useEffectEvent(onClose);
 
@@ -89,7 +91,10 @@ export default function Sheet({
       onDismiss={handleDismiss}
     >
       {isMenu ? (
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView
+          aria-hidden={isCovered}
+          keyboardShouldPersistTaps="handled"
+        >
           {header}
           <View
             style={[
@@ -101,10 +106,10 @@ export default function Sheet({
           </View>
         </BottomSheetScrollView>
       ) : (
-        <>
+        <View aria-hidden={isCovered} style={styles.form}>
           {header}
           {children}
-        </>
+        </View>
       )}
     </BottomSheetModal>
   );
@@ -121,5 +126,6 @@ const styles = StyleSheet.create({
     paddingBottom: 10,
   },
   title: { flex: 1 },
+  form: { flex: 1 },
   menuContent: { gap: spacing.gap, paddingHorizontal: spacing.screen },
 });

@@ -1,24 +1,18 @@
 import type { Coordinates } from '../../types/location';
+import type { Translate } from '../../types/translate';
+import { formatNumber } from '../format/formatNumber';
 
-/** Returns `51.770° N, 9.580° E`, or `51,770° N, 9,580° O` if `language` is `de`. */
+/** Returns "51.770° N, 9.580° E". */
 export function formatCoordinates(
+  t: Translate,
   { lat, lon }: Coordinates,
-  language: string,
 ): string {
-  const eastLetter = language === 'de' ? 'O' : 'E';
-  const latText = localizeDecimal(Math.abs(lat).toFixed(3), language);
-  const lonText = localizeDecimal(Math.abs(lon).toFixed(3), language);
-  return `${latText}° ${lat < 0 ? 'S' : 'N'}, ${lonText}° ${lon < 0 ? 'W' : eastLetter}`;
+  const latLetter = t(`format.compassPoint.${lat < 0 ? 's' : 'n'}`);
+  const lonLetter = t(`format.compassPoint.${lon < 0 ? 'w' : 'e'}`);
+  return `${formatNumber(t, Math.abs(lat), 3)}° ${latLetter}, ${formatNumber(t, Math.abs(lon), 3)}° ${lonLetter}`;
 }
 
 /** Returns signed decimal degrees with up to 5 decimals, which is about 1 m. */
-export function formatCoordinateField(
-  degrees: number,
-  language: string,
-): string {
-  return localizeDecimal(String(Number(degrees.toFixed(5))), language);
-}
-
-function localizeDecimal(numberText: string, language: string): string {
-  return language === 'de' ? numberText.replace('.', ',') : numberText;
+export function formatCoordinateField(t: Translate, degrees: number): string {
+  return formatNumber(t, degrees, 5).replace(/[.,]?0+$/, '');
 }

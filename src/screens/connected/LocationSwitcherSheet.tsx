@@ -1,11 +1,13 @@
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
-import ListRow from '../../components/common/ListRow';
+import Button from '../../components/common/Button';
 import Sheet from '../../components/common/Sheet';
-import Touchable from '../../components/common/Touchable';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { selectAccess } from '../../store/selectors/access';
+import { selectVisibleLocation } from '../../store/selectors/selection';
 import { updateSelection } from '../../store/slices/selection';
+import LocationListItem from './LocationListItem';
 
 interface LocationSwitcherSheetProps {
   onClose: () => void;
@@ -16,20 +18,37 @@ export default function LocationSwitcherSheet({
 }: LocationSwitcherSheetProps): JSX.Element {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
   const { locations } = useAppSelector(selectAccess);
+  const visibleLocation = useAppSelector(selectVisibleLocation);
 
   function showLocation(locationId: string): void {
     dispatch(updateSelection({ locationId }));
     onClose();
   }
 
+  function openLocations(): void {
+    onClose();
+    navigation.navigate('Locations');
+  }
+
   return (
     <Sheet title={t('common.screen.locations')} onClose={onClose}>
-      {locations.map(({ id, name }) => (
-        <Touchable key={id} onPress={() => showLocation(id)}>
-          <ListRow icon="map-marker-outline" title={name} />
-        </Touchable>
+      {locations.map(location => (
+        <LocationListItem
+          key={location.id}
+          location={location}
+          isLocked={false}
+          isSelected={location.id === visibleLocation.id}
+          onPress={() => showLocation(location.id)}
+        />
       ))}
+      <Button
+        label={t('locations.list.manage')}
+        variant="outline"
+        icon="map-marker-multiple-outline"
+        onPress={openLocations}
+      />
     </Sheet>
   );
 }

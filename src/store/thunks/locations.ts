@@ -2,7 +2,15 @@ import lookUpTimeZone from '@photostructure/tz-lookup';
 import { nanoid } from '@reduxjs/toolkit';
 import { getAlertId } from '../../domain/alerts/alertId';
 import { getSuggestedNightOffsetMin } from '../../domain/locations/nightOffset';
-import type { Coordinates, Location } from '../../types/location';
+import { proposeLocationName } from '../../domain/map/findNearestTown';
+import { loadMapData } from '../../domain/map/loadMapData';
+import type {
+  Coordinates,
+  Location,
+  LocationInput,
+  PositionError,
+  PositionResult,
+} from '../../types/location';
 import { formatIsoDateTime } from '../../utils/calendar';
 import { isKnownTimeZone } from '../../utils/timeZone';
 import {
@@ -13,9 +21,6 @@ import {
 } from '../slices/locations';
 import { updateNotices } from '../slices/notices';
 import type { AppThunk, RootState } from '../types';
-
-/** A validated name and position. */
-type LocationInput = Pick<Location, 'name' | 'lat' | 'lon'>;
 
 /** The device's zone replaces a zone that is newer than the device's zone database. */
 function findTimeZone(state: RootState, { lat, lon }: Coordinates): string {
@@ -40,6 +45,33 @@ export function createLocation({ name, lat, lon }: LocationInput): AppThunk {
       addLocation({ id: nanoid(), name, lat, lon, timeZone, createdAt }),
     );
     dispatch(suggestNightOffset(timeZone));
+  };
+}
+
+export function requestPosition(): AppThunk<Promise<PositionResult>> {
+  return (_dispatch, _getState, { positionProvider }) =>
+    positionProvider.requestPosition();
+}
+
+export function getDeviceCountryCode(): AppThunk<string> {
+  return (_dispatch, _getState, { deviceLocale }) =>
+    deviceLocale.getCountryCode();
+}
+
+/** Creates a location at the device's position, named after the nearest town. Resolves with null on success. */
+export function createLocationAtPosition(): AppThunk<
+  Promise<PositionError | null>
+> {
+  return async (dispatch, _getState, { t }) => {
+    const position = await dispatch(requestPosition());
+    if ('error' in position) {
+      return position.error;
+    }
+    const name =
+      proposeLocationName(await loadMapData(), position) ??
+      t('locations.fallbackName');
+    dispatch(createLocation({ ...position, name }));
+    return null;
   };
 }
 

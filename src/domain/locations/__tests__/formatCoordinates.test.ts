@@ -1,20 +1,19 @@
+import { t, tGerman } from '../../../../test/translate';
 import { formatCoordinateField, formatCoordinates } from '../formatCoordinates';
 
 test.each([
-  [51.77, 9.58, 'en', '51.770° N, 9.580° E'],
-  [51.77, 9.58, 'de', '51,770° N, 9,580° O'],
-  [-33.9, -70.6, 'en', '33.900° S, 70.600° W'],
-])('formats %d, %d in %s as %s', (lat, lon, language, expectedText) => {
-  expect(formatCoordinates({ lat, lon }, language)).toBe(expectedText);
+  ['51.770° N, 9.580° E', t, 51.77, 9.58],
+  ['51,770° N, 9,580° O', tGerman, 51.77, 9.58],
+  ['33.900° S, 70.600° W', t, -33.9, -70.6],
+])('formats a position as %s', (expectedText, translate, lat, lon) => {
+  expect(formatCoordinates(translate, { lat, lon })).toBe(expectedText);
 });
 
 test.each([
-  [51.123456789, 'en', '51.12346'],
-  [-9.58, 'de', '-9,58'],
-  [-0.000001, 'en', '0'],
-])(
-  'formats the field value %d in %s as %s',
-  (value, language, expectedText) => {
-    expect(formatCoordinateField(value, language)).toBe(expectedText);
-  },
-);
+  ['51.12346', t, 51.123456789],
+  ['−9,58', tGerman, -9.58],
+  ['100', t, 100],
+  ['0', t, -0.000001],
+])('formats a field value as %s', (expectedText, translate, value) => {
+  expect(formatCoordinateField(translate, value)).toBe(expectedText);
+});

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { t, tGerman } from '../../../../test/translate';
 import type { Coordinates } from '../../../types/location';
 import { formatCoordinateField, formatCoordinates } from '../formatCoordinates';
 import { parseCoordinateField, parseCoordinates } from '../parseCoordinates';
@@ -35,8 +36,8 @@ const NOTATIONS: Record<string, (coordinates: Coordinates) => string> = {
     `${formatComma(lat)},${formatComma(lon)}`,
   'decimal commas and a semicolon': ({ lat, lon }) =>
     `${formatComma(lat)}; ${formatComma(lon)}`,
-  'the English display format': position => formatCoordinates(position, 'en'),
-  'the German display format': position => formatCoordinates(position, 'de'),
+  'the English display format': position => formatCoordinates(t, position),
+  'the German display format': position => formatCoordinates(tGerman, position),
   'the longitude first': ({ lat, lon }) =>
     `${Math.abs(lon)}${getLonLetter(lon)} ${Math.abs(lat)}${getLatLetter(lat)}`,
   'decimal minutes': ({ lat, lon }) =>
@@ -59,10 +60,13 @@ test.each(Object.entries(NOTATIONS))(
   },
 );
 
-test.each(['en', 'de'])('parses any field value formatted in %s', language => {
+test.each([
+  ['English', t],
+  ['German', tGerman],
+])('parses any field value formatted in %s', (_language, translate) => {
   fc.assert(
     fc.property(createDegreesArbitrary(180), value => {
-      const text = formatCoordinateField(value, language);
+      const text = formatCoordinateField(translate, value);
       expect(parseCoordinateField(text, 'lon')).toEqual({ value });
     }),
   );

@@ -1,0 +1,24 @@
+import type { JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+import IconText from '../../common/IconText';
+
+interface FieldErrorProps {
+  message: string;
+}
+
+export default function FieldError({ message }: FieldErrorProps): JSX.Element {
+  return (
+    <View accessible role="alert" aria-live="polite" style={styles.error}>
+      <IconText
+        icon="alert-circle-outline"
+        text={message}
+        color="error"
+        variant="secondary"
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  error: { marginTop: 6 },
+});

@@ -1,0 +1,102 @@
+import { useMemo, useState, type JSX } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { buildViewport } from '../../../domain/map/buildViewport';
+import { formatPositionCaption } from '../../../domain/map/formatPositionCaption';
+import { colors } from '../../../theme/colors';
+import { radii } from '../../../theme/layout';
+import { mapColors } from '../../../theme/mapColors';
+import type { MapData, Size } from '../../../types/map';
+import AppText from '../../common/AppText';
+import MapCanvas from './MapCanvas';
+import MapControls, { type MapControlsProps } from './MapControls';
+import MapGestureLayer from './MapGestureLayer';
+import { CONTROLS_SIZE, listObstacles, MAP_PADDING } from './mapLayout';
+import MapPin from './MapPin';
+
+const UNMEASURED_SIZE: Size = { width: 0, height: 0 };
+
+interface PinMapProps extends MapControlsProps {
+  data: MapData;
+  isPinPlaced: boolean;
+}
+
+/** An offline map that moves under a fixed pin. */
+export default function PinMap({
+  data,
+  isPinPlaced,
+  ...controlsProps
+}: PinMapProps): JSX.Element {
+  const { camera, onCameraChange } = controlsProps;
+  const { t } = useTranslation();
+  const [size, setSize] = useState(UNMEASURED_SIZE);
+  const [captionSize, setCaptionSize] = useState(UNMEASURED_SIZE);
+  const viewport = useMemo(
+    () =>
+      size.width > 0
+        ? buildViewport(data, camera, size, listObstacles(size, captionSize))
+        : null,
+    [data, camera, size, captionSize],
+  );
+  const caption = isPinPlaced
+    ? (formatPositionCaption(t, data, camera) ?? t('locations.map.noTown'))
+    : t('locations.map.hint');
+
+  return (
+    <View
+      style={styles.map}
+      onLayout={event => setSize(event.nativeEvent.layout)}
+    >
+      <View
+        accessible
+        role="img"
+        aria-label={t('locations.map.label')}
+        style={StyleSheet.absoluteFill}
+      >
+        {viewport && (
+          <>
+            <MapGestureLayer
+              key={[camera.lat, camera.lon, camera.spanDeg].join()}
+              camera={camera}
+              size={size}
+              onCameraChange={onCameraChange}
+            >
+              <MapCanvas viewport={viewport} size={size} />
+            </MapGestureLayer>
+            <MapPin size={size} rings={viewport.rings} isPlaced={isPinPlaced} />
+          </>
+        )}
+      </View>
+      <View
+        style={styles.caption}
+        onLayout={event => setCaptionSize(event.nativeEvent.layout)}
+      >
+        <AppText aria-live="polite" variant="label">
+          {caption}
+        </AppText>
+      </View>
+      <MapControls {...controlsProps} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: {
+    flexGrow: 1,
+    minHeight: CONTROLS_SIZE.height + MAP_PADDING,
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
+    borderRadius: radii.card,
+    backgroundColor: mapColors.water,
+    overflow: 'hidden',
+  },
+  caption: {
+    margin: MAP_PADDING,
+    marginRight: CONTROLS_SIZE.width + MAP_PADDING,
+    paddingHorizontal: 10,
+    paddingVertical: 5,
+    borderRadius: radii.badge,
+    backgroundColor: colors.background,
+    pointerEvents: 'none',
+  },
+});

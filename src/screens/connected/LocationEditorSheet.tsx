@@ -1,0 +1,102 @@
+import { useState, type JSX } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, Keyboard, StyleSheet } from 'react-native';
+import ConfirmSheet from '../../components/common/ConfirmSheet';
+import Sheet from '../../components/common/Sheet';
+import LocationForm from '../../components/locations/editor/LocationForm';
+import { useAppDispatch } from '../../hooks/useAppStore';
+import { useMapData } from '../../hooks/useMapData';
+import { openSystemSettings } from '../../store/thunks/links';
+import {
+  createLocation,
+  editLocation,
+  getDeviceCountryCode,
+  requestPosition,
+} from '../../store/thunks/locations';
+import { colors } from '../../theme/colors';
+import type {
+  Location,
+  LocationInput,
+  PositionError,
+} from '../../types/location';
+
+interface LocationEditorSheetProps {
+  /** The location to rename or move. Without it, Save creates one. */
+  location?: Location;
+  /** The reason why the editor opens instead of the device's position being used. */
+  positionError?: PositionError;
+  onClose: () => void;
+}
+
+export default function LocationEditorSheet({
+  location,
+  positionError,
+  onClose,
+}: LocationEditorSheetProps): JSX.Element {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const data = useMapData();
+  const [countryCode] = useState(() => dispatch(getDeviceCountryCode()));
+  const [isDirty, setIsDirty] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  function requestClose(): void {
+    Keyboard.dismiss();
+    if (isDirty) {
+      setIsConfirmingDiscard(true);
+    } else {
+      onClose();
+    }
+  }
+
+  function saveLocation(input: LocationInput): void {
+    Keyboard.dismiss();
+    dispatch(location ? editLocation(location, input) : createLocation(input));
+    onClose();
+  }
+
+  return (
+    <>
+      <Sheet
+        variant="form"
+        title={t(`locations.editor.${location ? 'editTitle' : 'newTitle'}`)}
+        onClose={requestClose}
+      >
+        {data ? (
+          <LocationForm
+            data={data}
+            countryCode={countryCode}
+            location={location}
+            positionError={positionError}
+            requestPosition={() => dispatch(requestPosition())}
+            onOpenSettings={() => void dispatch(openSystemSettings())}
+            onDirtyChange={setIsDirty}
+            onSave={saveLocation}
+          />
+        ) : (
+          <ActivityIndicator
+            aria-label={t('locations.map.loading')}
+            color={colors.accent}
+            size="large"
+            style={styles.spinner}
+          />
+        )}
+      </Sheet>
+      {isConfirmingDiscard && (
+        <ConfirmSheet
+          title={t('locations.discard.title')}
+          message={t('locations.discard.message')}
+          confirmLabel={t('locations.discard.confirm')}
+          cancelLabel={t('locations.discard.cancel')}
+          isDestructive
+          onConfirm={onClose}
+          onCancel={() => setIsConfirmingDiscard(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  spinner: { flex: 1 },
+});
