@@ -1,17 +1,16 @@
 import type { SeasonalPhase, Species } from '../../types/species';
+import { formatIsoDate } from '../../utils/calendar';
 
-const LEAP_DAY_MMDD = '0229';
+const LEAP_YEAR = 2000;
 
-/** Returns the MMDD of `date`, six months later south of the equator. */
+/** Returns the MMDD of `date`, six months later south of the equator. A 31 April becomes 1 May. */
 function getSeasonalMMDD(date: string, lat: number): string {
-  const [, month = '', day = ''] = date.split('-');
-  if (lat >= 0) {
-    return month + day;
-  }
-  const shiftedMonth = ((Number(month) + 5) % 12) + 1;
-  const mmdd = String(shiftedMonth).padStart(2, '0') + day;
-  // 30 and 31 August have no counterpart in February.
-  return shiftedMonth === 2 && mmdd > LEAP_DAY_MMDD ? LEAP_DAY_MMDD : mmdd;
+  const utcDate = new Date(date);
+  const monthIndex = (utcDate.getUTCMonth() + (lat < 0 ? 6 : 0)) % 12;
+  const seasonalDate = formatIsoDate(
+    Date.UTC(LEAP_YEAR, monthIndex, utcDate.getUTCDate()),
+  );
+  return seasonalDate.slice('YYYY-'.length).replace('-', '');
 }
 
 function isInPhase(mmdd: string, { fromMMDD, toMMDD }: SeasonalPhase): boolean {
