@@ -20,7 +20,7 @@ export function createSolunarRange(
 /** Returns the whole periods that overlap `range`, including those of the adjacent dates. */
 export function listSolunarRanges(
   { previous, current, next }: AdjacentAstroDays,
-  range: TimeRange = current.range,
+  range = current.range,
 ): Record<SolunarKind, TimeRange[]> {
   const days = [previous, current, next];
   const isOverlapping = (period: TimeRange): boolean =>

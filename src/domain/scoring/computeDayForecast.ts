@@ -3,6 +3,7 @@ import type { DayForecast, DayScore } from '../../types/score';
 import { SCORE_IDS, type ScoreId } from '../../types/species';
 import type { ForecastCache } from '../../types/weather';
 import { computeMean } from '../../utils/math';
+import { isDateCovered } from '../weather/forecastCache';
 import { getActivityModel } from './activityModel';
 import {
   createScoringContext,
@@ -14,7 +15,6 @@ import { getLegalNights } from './legalNight';
 import { getSitRanges } from './sitRanges';
 import { findSitWindow } from './sitWindow';
 
-const MIN_WEATHER_HOUR_COUNT = 20;
 const TOP_HOUR_COUNT = 3;
 
 interface DayForecastInput {
@@ -25,19 +25,19 @@ interface DayForecastInput {
   nightOffsetMin: number;
 }
 
-/** Returns the nine scores of a date, or null when `forecast` has fewer than 20 of its hours. */
+/** Returns the nine scores of a date, or null when `forecast` does not cover it. */
 export function computeDayForecast({
   location,
   date,
   forecast,
   nightOffsetMin,
 }: DayForecastInput): DayForecast | null {
-  const context = createScoringContext(location, date, forecast);
-  const hourConditions = listHourConditions(context);
-  if (hourConditions.length < MIN_WEATHER_HOUR_COUNT) {
+  if (!isDateCovered(forecast, location.timeZone, date)) {
     return null;
   }
 
+  const context = createScoringContext(location, date, forecast);
+  const hourConditions = listHourConditions(context);
   const legalNights = getLegalNights(context.days, nightOffsetMin);
   const nightRanges = [legalNights.morning, legalNights.evening].filter(
     night => night !== null,

@@ -1,27 +1,17 @@
 import type { Hazard, SitWindow } from '../../types/score';
 import type { WeatherValues } from '../../types/weather';
+import { getWeatherCondition } from '../weather/weatherCondition';
 
 const MIN_HAZARDOUS_GUST_KMH = 60;
 
-// WMO weather interpretation codes
-const MIN_THUNDERSTORM_CODE = 95;
-const FOG_CODES = [45, 48];
-
 const HAZARDS_BY_SEVERITY: readonly Hazard[] = ['thunderstorm', 'gusts', 'fog'];
 
-function hasHazard(
-  { weatherCode, gustKmh, windKmh }: WeatherValues,
-  hazard: Hazard,
-): boolean {
-  switch (hazard) {
-    case 'thunderstorm':
-      return weatherCode !== null && weatherCode >= MIN_THUNDERSTORM_CODE;
-    case 'gusts':
-      // The mean wind speed is a lower bound of a missing gust speed.
-      return (gustKmh ?? windKmh) >= MIN_HAZARDOUS_GUST_KMH;
-    case 'fog':
-      return weatherCode !== null && FOG_CODES.includes(weatherCode);
+function hasHazard(hour: WeatherValues, hazard: Hazard): boolean {
+  if (hazard === 'gusts') {
+    // The mean wind speed is a lower bound of a missing gust speed.
+    return (hour.gustKmh ?? hour.windKmh) >= MIN_HAZARDOUS_GUST_KMH;
   }
+  return getWeatherCondition(hour) === hazard;
 }
 
 /** Returns the hazards that occur in any of `hours`, the most severe first. */

@@ -4,12 +4,11 @@ import type { LegalNights, NightSit } from '../../types/score';
 import type { SpeciesId } from '../../types/species';
 import type { ForecastCache } from '../../types/weather';
 import { addDays } from '../../utils/calendar';
-import { computeMean } from '../../utils/math';
 import { computeAstroDay } from '../astro/computeAstroDay';
 import { getActivityModel } from './activityModel';
 import { MIN_WINDOW_MS } from './bestRun';
 import { createScoringContext, listSlotConditions } from './conditions';
-import { computeMoonlightHour, getMoonlightLevel } from './moonlight';
+import { computeMoonlightHour, getMeanMoonlightLevel } from './moonlight';
 import { getSitRanges } from './sitRanges';
 import { findSitWindow } from './sitWindow';
 import { getWeatherHoursInRange } from './weatherHours';
@@ -67,13 +66,10 @@ export function computeNightSit({
   const moonlightHours = weatherHours.map(hour =>
     computeMoonlightHour(location, hour),
   );
-  const sitHours = getWeatherHoursInRange(moonlightHours, window ?? range);
   return {
     range,
     window,
     moonlightHours,
-    moonlightLevel: getMoonlightLevel(
-      computeMean(sitHours.map(hour => hour.brightness)),
-    ),
+    moonlightLevel: getMeanMoonlightLevel(moonlightHours, window ?? range),
   };
 }

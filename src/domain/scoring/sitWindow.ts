@@ -42,11 +42,12 @@ export function findSitWindow(
     return null;
   }
   const runSlots = slots.filter(slot => doRangesOverlap(slot, run));
+  const weatherHours = new Set(runSlots.map(slot => slot.weather.hour));
   return {
     ...run,
     kind,
     factors: computeScoreHour(middleSlot, model, []).factors,
-    hazards: listHazards(runSlots.map(slot => slot.weather.hour)),
+    hazards: listHazards([...weatherHours]),
     legalNightBoundary:
       model.id === 'general' ? findOverlappedBoundary(legalNights, run) : null,
   };

@@ -20,10 +20,33 @@ export function parseWeatherHours(
   return parsedHours;
 }
 
-/** Returns the hours that overlap `range`. */
-export function getWeatherHoursInRange<Hour extends { time: number }>(
-  hours: readonly Hour[],
-  { start, end }: TimeRange,
-): Hour[] {
-  return hours.filter(({ time }) => time < end && time + MS_PER_HOUR > start);
+/** Returns the number of the ascending `hours` that start before `timestamp`, by binary search. */
+export function countHoursBefore(
+  hours: readonly HourlyWeather[],
+  timestamp: number,
+): number {
+  let low = 0;
+  let high = hours.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    const hour = hours[middle];
+    if (hour && hour.time < timestamp) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  return low;
+}
+
+/** Returns those of the ascending `hours` that overlap `range`. */
+export function getWeatherHoursInRange(
+  hours: readonly HourlyWeather[],
+  range: TimeRange,
+): HourlyWeather[] {
+  const earliestTime = range.start - MS_PER_HOUR + 1;
+  return hours.slice(
+    countHoursBefore(hours, earliestTime),
+    countHoursBefore(hours, range.end),
+  );
 }

@@ -1,6 +1,6 @@
 import type { Factor, SitWindow, WindowReason } from '../../types/score';
+import { getScoreBand } from '../scoreBand';
 
-const MIN_GOOD_SCORE = 70;
 /** Wind and pressure give up to 10 points. */
 const MIN_FAVORABLE_POINTS = 8;
 const MIN_TEMPERATURE_POINTS = 2;
@@ -61,7 +61,7 @@ function getFactorReason({ key, points, raw }: Factor): WindowReason | null {
  */
 export function listWindowReasons(window: SitWindow): WindowReason[] {
   const candidates =
-    window.score >= MIN_GOOD_SCORE ? FAVORABLE_REASONS : ADVERSE_REASONS;
+    getScoreBand(window.score) === 'good' ? FAVORABLE_REASONS : ADVERSE_REASONS;
   const strongestReasons = [...window.factors]
     .sort((first, second) => Math.abs(second.points) - Math.abs(first.points))
     .map(getFactorReason)

@@ -1,23 +1,30 @@
 import type { ForecastCache } from '../../types/weather';
-import { formatIsoDateTime, MS_PER_HOUR } from '../../utils/calendar';
+import { MS_PER_HOUR } from '../../utils/calendar';
 import { getDateRange } from '../../utils/timeZone';
+import { countHoursBefore, parseWeatherHours } from '../scoring/weatherHours';
 
 const MAX_FRESH_AGE_MS = MS_PER_HOUR;
 const MIN_HOUR_COUNT = 20;
 
-/** Returns how many of `dates` have enough hours in `cache` to be scored. */
+/** Returns whether `cache` has enough hours of `date` to score it. */
+export function isDateCovered(
+  cache: ForecastCache,
+  timeZone: string,
+  date: string,
+): boolean {
+  const hours = parseWeatherHours(cache.hours);
+  const { start, end } = getDateRange(timeZone, date);
+  const hourCount =
+    countHoursBefore(hours, end) - countHoursBefore(hours, start);
+  return hourCount >= MIN_HOUR_COUNT;
+}
+
 export function countCoveredDates(
   cache: ForecastCache,
   timeZone: string,
   dates: readonly string[],
 ): number {
-  return dates.filter(date => {
-    const range = getDateRange(timeZone, date);
-    const start = formatIsoDateTime(range.start);
-    const end = formatIsoDateTime(range.end);
-    const hours = cache.hours.filter(({ time }) => time >= start && time < end);
-    return hours.length >= MIN_HOUR_COUNT;
-  }).length;
+  return dates.filter(date => isDateCovered(cache, timeZone, date)).length;
 }
 
 /** A `fetchedAt` after `now` means that the clock was set back, so the age is unknown. */
