@@ -1,4 +1,4 @@
-import { MS_PER_HOUR } from '../calendar';
+import { listDates, MS_PER_HOUR } from '../calendar';
 import {
   getDateRange,
   getLocalDate,
@@ -35,4 +35,26 @@ test.each([
 
 test('an unknown zone name is reported without an exception', () => {
   expect(isKnownTimeZone('Europe/Atlantis')).toBe(false);
+});
+
+test.each([
+  ['2027-03-28T00:59:59Z', 60],
+  ['2027-03-28T01:00:00Z', 120],
+])(
+  'on the day of a transition, the offset at %s is %i min',
+  (time, expectedOffset) => {
+    expect(getUtcOffsetMinutes('Europe/Berlin', Date.parse(time))).toBe(
+      expectedOffset,
+    );
+  },
+);
+
+test('offsets stay correct over more days than the cache holds', () => {
+  const summerTimeDates = listDates('2027-01-01', 365).filter(
+    date =>
+      getUtcOffsetMinutes('Europe/Berlin', Date.parse(`${date}T12:00Z`)) ===
+      120,
+  );
+
+  expect(summerTimeDates).toEqual(listDates('2027-03-28', 217));
 });
