@@ -1,0 +1,64 @@
+import type { JSX } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { DayForecast, SitWindow } from '../../types/score';
+import type { ScoreId } from '../../types/species';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import Notice from '../common/Notice';
+import WindowNotes from '../common/WindowNotes';
+
+interface DayNotesProps {
+  dayForecast: DayForecast;
+  scoreId: ScoreId;
+  timeZone: string;
+}
+
+function hasNotes(window: SitWindow): boolean {
+  return window.hazards.length > 0 || window.legalNightBoundary !== null;
+}
+
+/** What qualifies the summary: notes on its windows, polar day or night, and the wild boar exemption. */
+export default function DayNotes({
+  dayForecast: { astro, scores },
+  scoreId,
+  timeZone,
+}: DayNotesProps): JSX.Element {
+  const { t } = useTranslation();
+  const { morningWindow, eveningWindow } = scores[scoreId];
+  const windowsWithNotes = [morningWindow, eveningWindow]
+    .filter(window => window !== null)
+    .filter(hasNotes);
+  const polarReason = astro.missingSunEventReasons.horizon;
+  return (
+    <>
+      {windowsWithNotes.length > 0 && (
+        <Card style={styles.card}>
+          {windowsWithNotes.map(window => (
+            <View key={window.kind} style={styles.window}>
+              <AppText variant="overline" color="textCaption">
+                {t(`sit.title.${window.kind}`)}
+              </AppText>
+              <WindowNotes window={window} timeZone={timeZone} />
+            </View>
+          ))}
+        </Card>
+      )}
+      {polarReason && (
+        <Notice
+          icon="information-outline"
+          iconColor="info"
+          message={t(`detail.polar.${polarReason}.message`)}
+        />
+      )}
+      {scoreId === 'boar' && (
+        <Notice icon="scale-balance" message={t('detail.boarNote')} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 10, paddingVertical: 12 },
+  window: { gap: 4 },
+});

@@ -1,0 +1,91 @@
+import { memo, type JSX } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatSignedNumber } from '../../domain/format/formatNumber';
+import type { ColorName } from '../../theme/colors';
+import { spacing } from '../../theme/layout';
+import type { FactorKey } from '../../types/score';
+import AppText from '../common/AppText';
+import Icon, { type IconName } from '../common/Icon';
+import PointsBar from './PointsBar';
+
+const ICON_SIZE = 22;
+const ICONS: Record<FactorKey, IconName> = {
+  twilight: 'weather-sunset',
+  wind: 'weather-windy',
+  precipitation: 'weather-rainy',
+  pressure: 'gauge',
+  temperature: 'thermometer',
+  moon: 'moon-waning-crescent',
+  solunar: 'orbit',
+  season: 'leaf',
+  limit: 'arrow-collapse-vertical',
+  legalNight: 'scale-balance',
+};
+
+interface FactorRowProps {
+  factorKey: FactorKey;
+  value: string;
+  points: number;
+}
+
+function getPointsColorName(points: number): ColorName {
+  if (points === 0) {
+    return 'textCaption';
+  }
+  return points > 0 ? 'scoreGood' : 'scorePoor';
+}
+
+export default memo(function FactorRow({
+  factorKey,
+  value,
+  points,
+}: FactorRowProps): JSX.Element {
+  const { t } = useTranslation();
+  const name = t(`detail.factorName.${factorKey}`);
+  const signedPoints = formatSignedNumber(t, points);
+  const color = getPointsColorName(points);
+  return (
+    <View
+      accessible
+      aria-label={t('detail.factors.rowLabel', {
+        name,
+        value,
+        points: signedPoints,
+      })}
+      style={styles.row}
+    >
+      <View style={styles.nameRow}>
+        <Icon name={ICONS[factorKey]} size={ICON_SIZE} />
+        <AppText
+          variant="headline"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.name}
+        >
+          {name}
+        </AppText>
+        <PointsBar points={points} color={color} />
+        <AppText
+          variant="subtitle"
+          color={color}
+          align="right"
+          style={styles.points}
+        >
+          {signedPoints}
+        </AppText>
+      </View>
+      <AppText variant="caption" color="textCaption" style={styles.value}>
+        {value}
+      </AppText>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.card, paddingTop: 6, paddingBottom: 8 },
+  nameRow: { flexDirection: 'row', alignItems: 'center' },
+  name: { flex: 1, marginLeft: spacing.gap },
+  points: { minWidth: 42 },
+  value: { marginTop: -2, marginLeft: ICON_SIZE + spacing.gap },
+});

@@ -1,0 +1,46 @@
+import type { JSX } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Line, Rect } from 'react-native-svg';
+import type { PlotSpan } from '../../domain/chart/plotArea';
+import { colors } from '../../theme/colors';
+import ChartLabel from './ChartLabel';
+import { CURVE_STROKE_WIDTH, PLOT_HEIGHT } from './chartLayout';
+
+/** An upper bound of the mean character width of a chart label. */
+const CHARACTER_WIDTH = 6.5;
+/** The part of the curve's stroke that lies above the plot at score 100. */
+const STROKE_OVERFLOW = CURVE_STROKE_WIDTH / 2;
+
+/** Covers the curve during legal night and draws the score 0 instead. */
+export default function LegalNightShade({ x, width }: PlotSpan): JSX.Element {
+  const { t } = useTranslation();
+  const label = t('detail.chart.night');
+  return (
+    <>
+      <Rect
+        testID="legal-night-shade"
+        x={x}
+        y={-STROKE_OVERFLOW}
+        width={width}
+        height={PLOT_HEIGHT + STROKE_OVERFLOW}
+        fill={colors.nightShade}
+      />
+      <Line
+        x1={x}
+        x2={x + width}
+        y1={PLOT_HEIGHT}
+        y2={PLOT_HEIGHT}
+        stroke={colors.info}
+        strokeWidth={CURVE_STROKE_WIDTH}
+      />
+      {width >= label.length * CHARACTER_WIDTH && (
+        <ChartLabel
+          text={label}
+          x={x + width / 2}
+          y={PLOT_HEIGHT * 0.45}
+          color="info"
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import type { JSX } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getSpecies } from '../../data/species';
+import type { ScoreId } from '../../types/species';
+import type { Translate } from '../../types/translate';
+import Notice from '../common/Notice';
+
+interface MethodNotesProps {
+  scoreId: ScoreId;
+}
+
+function describeCurveOrigin(t: Translate, scoreId: ScoreId): string {
+  if (scoreId === 'general') {
+    return t('detail.curveOrigin.general');
+  }
+  const origin = getSpecies(scoreId).curveOrigin;
+  return origin.kind === 'estimate'
+    ? t('detail.curveOrigin.estimate')
+    : t('detail.curveOrigin.cameraTraps', { eventCount: origin.eventCount });
+}
+
+/** States the evidence behind the solunar factor and the activity curve. */
+export default function MethodNotes({
+  scoreId,
+}: MethodNotesProps): JSX.Element {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Notice
+        icon="information-outline"
+        iconColor="info"
+        message={t('detail.solunarNote')}
+      />
+      <Notice
+        icon="chart-bell-curve"
+        iconColor="info"
+        message={describeCurveOrigin(t, scoreId)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import type { JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, type ColorName } from '../../theme/colors';
+import { interpolateClamped } from '../../utils/math';
+
+/** The largest contribution of a factor other than legal night. */
+const FULL_BAR_POINTS = 25;
+
+interface PointsBarProps {
+  points: number;
+  color: ColorName;
+}
+
+/** Extends from a centre line: to the right for positive `points`, to the left for negative ones. */
+export default function PointsBar({
+  points,
+  color,
+}: PointsBarProps): JSX.Element {
+  const widthPercent = interpolateClamped(
+    Math.abs(points),
+    [0, FULL_BAR_POINTS],
+    [0, 50],
+  );
+  return (
+    <View style={styles.track}>
+      <View style={styles.centreLine} />
+      <View
+        style={[
+          styles.bar,
+          points > 0 ? styles.positive : styles.negative,
+          { width: `${widthPercent}%`, backgroundColor: colors[color] },
+        ]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { width: '24%', alignItems: 'center', justifyContent: 'center' },
+  centreLine: {
+    width: 1,
+    height: 16,
+    backgroundColor: colors.textCaption,
+    opacity: 0.4,
+  },
+  bar: { position: 'absolute', height: 8 },
+  positive: {
+    left: '50%',
+    borderTopRightRadius: 3,
+    borderBottomRightRadius: 3,
+  },
+  negative: { right: '50%', borderTopLeftRadius: 3, borderBottomLeftRadius: 3 },
+});

@@ -1,0 +1,80 @@
+import { useMemo, useState, type JSX } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { buildScoreChart } from '../../domain/chart/scoreChart';
+import type { DayForecast } from '../../types/score';
+import type { WindUnit } from '../../types/settings';
+import Card from '../common/Card';
+import { PLOT_HEIGHT, PLOT_INSETS } from './chartLayout';
+import ChartLegend from './ChartLegend';
+import HourStepper from './HourStepper';
+import HourValues from './HourValues';
+import ScoreChart from './ScoreChart';
+import SunTimeLabels from './SunTimeLabels';
+import type { HourSelection } from './useHourSelection';
+
+interface ScoreChartCardProps {
+  dayForecast: DayForecast;
+  selection: HourSelection;
+  timeZone: string;
+  windUnit: WindUnit;
+  now: number;
+}
+
+export default function ScoreChartCard({
+  dayForecast,
+  selection: { index, hour, weather, selectIndex },
+  timeZone,
+  windUnit,
+  now,
+}: ScoreChartCardProps): JSX.Element {
+  const [plotWidth, setPlotWidth] = useState(0);
+  const geometry = useMemo(
+    () =>
+      buildScoreChart(dayForecast, hour.speciesId, {
+        width: plotWidth,
+        height: PLOT_HEIGHT,
+      }),
+    [dayForecast, hour.speciesId, plotWidth],
+  );
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setPlotWidth(layout.width - PLOT_INSETS.left - PLOT_INSETS.right);
+  }
+
+  return (
+    <Card style={styles.card}>
+      <HourStepper
+        hourCount={geometry.hourPoints.length}
+        selectedIndex={index}
+        onSelect={selectIndex}
+      >
+        <HourValues
+          hour={hour}
+          weather={weather}
+          timeZone={timeZone}
+          windUnit={windUnit}
+        />
+      </HourStepper>
+      <View onLayout={handleLayout}>
+        <ScoreChart
+          geometry={geometry}
+          timeZone={timeZone}
+          now={now}
+          selectedHour={hour}
+          selectedIndex={index}
+          onSelect={selectIndex}
+        />
+      </View>
+      <SunTimeLabels
+        astro={dayForecast.astro}
+        area={geometry.area}
+        timeZone={timeZone}
+      />
+      <ChartLegend geometry={geometry} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: 0, paddingTop: 10, paddingBottom: 12 },
+});

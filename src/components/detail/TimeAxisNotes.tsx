@@ -1,0 +1,43 @@
+import type { JSX } from 'react';
+import { useTranslation } from 'react-i18next';
+import { listMissingRanges } from '../../domain/chart/missingHours';
+import { formatTimeRange } from '../../domain/format/formatTime';
+import type { DayForecast } from '../../types/score';
+import { MS_PER_HOUR } from '../../utils/calendar';
+import Notice from '../common/Notice';
+
+interface TimeAxisNotesProps {
+  dayForecast: DayForecast;
+  timeZone: string;
+}
+
+/** Explains a gap in the curve, and a date that has 23 or 25 hours. */
+export default function TimeAxisNotes({
+  dayForecast: { range, weatherHours },
+  timeZone,
+}: TimeAxisNotesProps): JSX.Element {
+  const { t } = useTranslation();
+  const hourCount = (range.end - range.start) / MS_PER_HOUR;
+  const missingRanges = listMissingRanges(weatherHours, range).map(
+    missingRange => formatTimeRange(timeZone, missingRange),
+  );
+  return (
+    <>
+      {missingRanges.length > 0 && (
+        <Notice
+          icon="cloud-question-outline"
+          message={t('detail.chart.missingHours', {
+            ranges: missingRanges.join(', '),
+          })}
+        />
+      )}
+      {hourCount !== 24 && (
+        <Notice
+          icon="clock-outline"
+          iconColor="info"
+          message={t('detail.chart.clockChange', { hourCount })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import { getSpecies } from '../../data/species';
+import type { DayForecast, HourlyWeather } from '../../types/score';
+import type { ScoreId } from '../../types/species';
+import { interpolateClamped } from '../../utils/math';
+import { isInRange } from '../../utils/timeRange';
+import { convertTimeToX } from './hourAxis';
+import {
+  convertToPoint,
+  convertToSpans,
+  type PlotArea,
+  type PlotPoint,
+  type PlotSpan,
+} from './plotArea';
+import { buildScoreCurve, type ScoreCurvePaths } from './scoreCurve';
+
+const BAR_WIDTH = 6;
+const BAR_HEIGHT_RANGE = [3, 32] as const;
+const BAR_PRECIPITATION_RANGE_MM = [0, 4] as const;
+
+interface PlotBar extends PlotSpan {
+  y: number;
+  height: number;
+}
+
+/** All coordinates are relative to the top left corner of `area`. */
+export interface ScoreChartGeometry {
+  area: PlotArea;
+  curve: ScoreCurvePaths;
+  /** One per entry of `DayScore.hours`. */
+  hourPoints: PlotPoint[];
+  /** Sunrise and sunset on the time axis, where they fall on this date. */
+  sunEventPoints: PlotPoint[];
+  windowSpans: PlotSpan[];
+  legalNightSpans: PlotSpan[];
+  precipitationBars: PlotBar[];
+}
+
+function buildPrecipitationBar(
+  { time, precipMm }: HourlyWeather,
+  area: PlotArea,
+): PlotBar {
+  const centreX = convertTimeToX(time, area.range, area.width);
+  const height = interpolateClamped(
+    precipMm,
+    BAR_PRECIPITATION_RANGE_MM,
+    BAR_HEIGHT_RANGE,
+  );
+  return {
+    x: Math.max(0, centreX - BAR_WIDTH / 2),
+    y: area.height - height,
+    width: BAR_WIDTH,
+    height,
+  };
+}
+
+export function buildScoreChart(
+  { range, astro, scores, legalNights, weatherHours }: DayForecast,
+  scoreId: ScoreId,
+  size: Pick<PlotArea, 'width' | 'height'>,
+): ScoreChartGeometry {
+  const area = { range, ...size };
+  const { hours, morningWindow, eveningWindow } = scores[scoreId];
+  const hasLegalNight =
+    scoreId !== 'general' && getSpecies(scoreId).hasLegalNight;
+  return {
+    area,
+    curve: buildScoreCurve(hours, area),
+    hourPoints: hours.map(hour => convertToPoint(hour.time, hour.score, area)),
+    sunEventPoints: [astro.sunrise, astro.sunset]
+      .filter(time => time !== null)
+      .filter(time => isInRange(time, range))
+      .map(time => convertToPoint(time, 0, area)),
+    windowSpans: convertToSpans([morningWindow, eveningWindow], area),
+    legalNightSpans: hasLegalNight
+      ? convertToSpans([legalNights.morning, legalNights.evening], area)
+      : [],
+    precipitationBars: weatherHours
+      .filter(hour => hour.precipMm > 0)
+      .map(hour => buildPrecipitationBar(hour, area)),
+  };
+}
