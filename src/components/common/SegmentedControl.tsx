@@ -21,6 +21,8 @@ interface SegmentedControlProps<Value> {
   selectedValue: Value;
   onChange: (value: Value) => void;
   background?: ColorName;
+  /** Without it, a segment with a longer label is wider. */
+  hasEqualWidths?: boolean;
 }
 
 export default function SegmentedControl<Value extends string | number>({
@@ -29,6 +31,7 @@ export default function SegmentedControl<Value extends string | number>({
   selectedValue,
   onChange,
   background = 'surface',
+  hasEqualWidths,
 }: SegmentedControlProps<Value>): JSX.Element {
   return (
     <View
@@ -46,7 +49,7 @@ export default function SegmentedControl<Value extends string | number>({
             aria-label={segment.accessibilityLabel ?? segment.label}
             aria-checked={isSelected}
             onPress={() => onChange(segment.value)}
-            style={styles.touchTarget}
+            style={[styles.touchTarget, hasEqualWidths && styles.equalWidth]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               {segment.icon && (
@@ -71,6 +74,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     padding: SEGMENT_INSET,
   },
+  equalWidth: { flexBasis: 0 },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -43,6 +43,6 @@ const styles = StyleSheet.create({
   statusBar: { backgroundColor: skyPalettes.twilight.stops[0].color },
   closeButton: { position: 'absolute', right: spacing.screen, zIndex: 1 },
   scrollContent: { flexGrow: 1 },
-  body: { gap: 20, paddingHorizontal: HORIZONTAL_PADDING },
+  body: { gap: 20, paddingTop: 8, paddingHorizontal: HORIZONTAL_PADDING },
   footer: { paddingHorizontal: HORIZONTAL_PADDING, paddingTop: spacing.gap },
 });

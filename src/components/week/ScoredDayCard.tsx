@@ -1,0 +1,91 @@
+import type { JSX } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatNumber } from '../../domain/format/formatNumber';
+import { isWindowSafe } from '../../domain/scoring/hazards';
+import {
+  formatDaySummary,
+  listHazardNotes,
+} from '../../domain/week/formatWeek';
+import { findTopSpecies } from '../../domain/week/highestScore';
+import { summarizeWeather } from '../../domain/week/summarizeWeather';
+import { getScoreColorName } from '../../theme/scoreColor';
+import type { DayForecast } from '../../types/score';
+import AppText from '../common/AppText';
+import IconText from '../common/IconText';
+import ScoreRing from '../common/ScoreRing';
+import SpeciesPortrait from '../common/SpeciesPortrait';
+import WeatherIcon from '../common/WeatherIcon';
+import DayCard, {
+  DAY_RING_SIZE,
+  useDayColumnWidth,
+  type DayCardBaseProps,
+} from './DayCard';
+import { useIsCompactLayout } from './useIsCompactLayout';
+
+interface ScoredDayCardProps extends DayCardBaseProps {
+  dayForecast: DayForecast;
+  isBestOfWeek: boolean;
+}
+
+export default function ScoredDayCard({
+  dayForecast,
+  isBestOfWeek,
+  ...baseProps
+}: ScoredDayCardProps): JSX.Element {
+  const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
+  const minWidth = useDayColumnWidth();
+  const { scores } = dayForecast;
+  const { condition, maxTempC, minTempC } = summarizeWeather(dayForecast);
+  const speciesId = findTopSpecies(dayForecast);
+  const speciesScore = scores[speciesId].score;
+  return (
+    <DayCard
+      {...baseProps}
+      description={formatDaySummary(t, dayForecast)}
+      isHighlighted={isBestOfWeek}
+      footer={listHazardNotes(t, scores.general).map(({ window, text }) => (
+        <IconText
+          key={window.kind}
+          icon="alert-outline"
+          text={text}
+          color={isWindowSafe(window) ? 'scoreFair' : 'error'}
+        />
+      ))}
+    >
+      <View style={[styles.weather, { minWidth }]}>
+        <WeatherIcon condition={condition} />
+        <AppText variant="caption" color="textCaption">
+          {`${formatNumber(t, maxTempC)}° / ${formatNumber(t, minTempC)}°`}
+        </AppText>
+      </View>
+      <View style={[styles.species, isCompact && styles.compactSpecies]}>
+        <SpeciesPortrait speciesId={speciesId} size={40} />
+        <View style={styles.speciesTexts}>
+          {!isCompact && (
+            <AppText variant="secondary" color="textSubtle" numberOfLines={1}>
+              {t(`species.name.${speciesId}`)}
+            </AppText>
+          )}
+          <AppText variant="headline" color={getScoreColorName(speciesScore)}>
+            {speciesScore}
+          </AppText>
+        </View>
+      </View>
+      <ScoreRing score={scores.general.score} size={DAY_RING_SIZE} />
+    </DayCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  weather: { alignItems: 'center' },
+  species: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: 6,
+  },
+  compactSpecies: { flexWrap: 'wrap', justifyContent: 'center' },
+  speciesTexts: { flexShrink: 1, minWidth: 28 },
+});

@@ -1,0 +1,54 @@
+import type { JSX } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
+import Section from '../../components/common/Section';
+import SkeletonBlock from '../../components/week/SkeletonBlock';
+import SpeciesGrid from '../../components/week/SpeciesGrid';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useForecastStatus } from '../../hooks/useForecastStatus';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { selectVisibleLocation } from '../../store/selectors/selection';
+import {
+  selectWeekDates,
+  selectWeekForecasts,
+} from '../../store/selectors/week';
+import { updateSelection } from '../../store/slices/selection';
+import { radii } from '../../theme/layout';
+import type { SpeciesId } from '../../types/species';
+
+const SKELETON_HEIGHT = 420;
+
+/** Species by days, at the visible location. */
+export default function CompareSpecies(): JSX.Element {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const location = useAppSelector(selectVisibleLocation);
+  const dates = useAppSelector(selectWeekDates);
+  const dayForecasts = useAppSelector(selectWeekForecasts, shallowEqual);
+  const { isLoading } = useForecastStatus(location);
+  const title = t('week.compare.species', { name: location.name });
+
+  function openDetail(scoreId: SpeciesId, date: string): void {
+    dispatch(updateSelection({ date }));
+    navigation.navigate('Detail', { scoreId });
+  }
+
+  return (
+    <Section title={title}>
+      {isLoading && dayForecasts.length === 0 ? (
+        <SkeletonBlock
+          name={title}
+          height={SKELETON_HEIGHT}
+          borderRadius={radii.card}
+        />
+      ) : (
+        <SpeciesGrid
+          dates={dates}
+          dayForecasts={dayForecasts}
+          onPressCell={openDetail}
+        />
+      )}
+    </Section>
+  );
+}
