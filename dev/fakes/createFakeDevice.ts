@@ -29,6 +29,7 @@ export interface FakeDeviceState {
   /** Replaces these variables in every generated sample. */
   weatherOverrides: Partial<WeatherSample>;
   position: PositionResult;
+  positionMode: 'available' | 'slow';
   notificationPermission: PermissionStatus;
   /** The user's answer to the permission dialog. */
   notificationAnswer: PermissionStatus;
@@ -69,6 +70,7 @@ const DEFAULT_STATE: FakeDeviceState = {
   weatherMode: 'generated',
   weatherOverrides: {},
   position: { lat: 51.77, lon: 9.58 },
+  positionMode: 'available',
   notificationPermission: 'denied',
   notificationAnswer: 'granted',
   notifierMode: 'available',

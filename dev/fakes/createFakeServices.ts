@@ -9,6 +9,7 @@ import { createFakeNotifier } from './createFakeNotifier';
 import { createFakeStorage } from './createFakeStorage';
 import { createFakeWeatherAdapter } from './createFakeWeatherAdapter';
 import FakeSkeleton from './FakeSkeleton';
+import { SLOW_RESPONSE_MS, waitForDelay } from './waitForDelay';
 
 function createFakeLinks(device: FakeDevice): Links {
   function openUrl(url: string): Promise<void> {
@@ -45,7 +46,12 @@ export function createFakeServices(device: FakeDevice): Services & UiServices {
     links: createFakeLinks(device),
     notifier: createFakeNotifier(device),
     positionProvider: {
-      requestPosition: () => Promise.resolve(device.getState().position),
+      async requestPosition() {
+        if (device.getState().positionMode === 'slow') {
+          await waitForDelay(SLOW_RESPONSE_MS);
+        }
+        return device.getState().position;
+      },
     },
     reviewPrompter: {
       requestReview: () =>

@@ -25,7 +25,12 @@ export default function RootStack(): JSX.Element {
             component={TabNavigator}
             options={{ animation: 'fade' }}
           />
-          <Stack.Screen name="Detail" component={DetailScreen} />
+          <Stack.Screen
+            name="Detail"
+            component={DetailScreen}
+            // From iOS 26 the back swipe starts anywhere, which would take over a drag on the chart.
+            options={{ fullScreenGestureEnabled: false }}
+          />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Locations" component={LocationsScreen} />
           <Stack.Screen name="Notifications" component={NotificationsScreen} />
