@@ -6,6 +6,7 @@ import type { UiServices } from './components/common/UiServicesContext';
 import { createI18n } from './i18n/createI18n';
 import { createStoreLoader } from './store/createStoreLoader';
 import { runBackgroundJob } from './store/thunks/backgroundJob';
+import { buildCurrentWidgetSnapshot } from './store/thunks/widgets';
 import type { Services } from './types/services';
 
 /** Registers the root component and the headless tasks on one store, and returns that component. */
@@ -18,6 +19,10 @@ export function registerApp(
   services.backgroundScheduler.registerJob(async () => {
     const store = await loadStore();
     await store.dispatch(runBackgroundJob());
+  });
+  services.widgetPublisher.registerSnapshotLoader(async () => {
+    const store = await loadStore();
+    return store.dispatch(buildCurrentWidgetSnapshot());
   });
 
   function Root(): JSX.Element {
