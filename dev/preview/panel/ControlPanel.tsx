@@ -4,6 +4,7 @@ import AppControls from './AppControls';
 import BillingControls from './BillingControls';
 import ClockControls from './ClockControls';
 import EnvironmentControls from './EnvironmentControls';
+import WidgetControls from './WidgetControls';
 
 interface ControlPanelProps {
   appWindow: Window;
@@ -26,6 +27,7 @@ export default function ControlPanel({
         <ClockControls device={device} state={state} />
         <BillingControls device={device} state={state} />
         <AlertControls device={device} state={state} />
+        <WidgetControls device={device} state={state} />
       </div>
     </>
   );
