@@ -1,0 +1,4 @@
+import { registerApp } from './src/registerApp';
+import { createPhoneServices } from './src/services/createPhoneServices';
+
+registerApp(createPhoneServices());
