@@ -1,15 +1,15 @@
-import { useRef, type JSX } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useEffect, useRef, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
-import Button from '../components/common/Button';
+import BackToTodayButton from '../components/today/BackToTodayButton';
 import HeroSkeleton from '../components/today/HeroSkeleton';
 import MissingScoreHero from '../components/today/MissingScoreHero';
-import ScoreHero from '../components/today/ScoreHero';
 import SkyLayout from '../components/today/SkyLayout';
 import SpeciesList from '../components/today/SpeciesList';
+import WindowCardsSkeleton from '../components/today/WindowCardsSkeleton';
 import { getSkyState } from '../domain/astro/sky';
 import { formatRelativeDate } from '../domain/format/formatDate';
-import { formatWindowReasons } from '../domain/format/formatWindow';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
 import { useForecastStatus } from '../hooks/useForecastStatus';
 import { useRefreshControl } from '../hooks/useRefreshControl';
@@ -20,13 +20,18 @@ import { updateSelection } from '../store/slices/selection';
 import ScoreFooter from './connected/ScoreFooter';
 import StaleForecastNotice from './connected/StaleForecastNotice';
 import TabHeader from './connected/TabHeader';
+import TodayHero from './connected/TodayHero';
+import TodayMissingWeather from './connected/TodayMissingWeather';
+import TodayPrompts from './connected/TodayPrompts';
+import TodayWind from './connected/TodayWind';
+import TodayWindows from './connected/TodayWindows';
 
 export default function TodayScreen(): JSX.Element {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { location, date, today } = useVisibleDay();
-  const { isLoading } = useForecastStatus(location);
+  const { isLoading, error } = useForecastStatus(location);
   const dayForecast = useAppSelector(state =>
     selectDayForecast(state, location, date),
   );
@@ -34,8 +39,17 @@ export default function TodayScreen(): JSX.Element {
     getSkyState(location, state.clock.now),
   );
   const refreshControl = useRefreshControl();
+
   const scrollRef = useRef<ScrollView>(null);
-  const general = dayForecast?.scores.general;
+  useScrollToTop(scrollRef);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [location.id, date]);
+
+  // A retry keeps the error and the light times on screen.
+  const isFirstLoad = !dayForecast && isLoading && !error;
+  const isWeatherMissing = !dayForecast && !isFirstLoad;
+
   return (
     <SkyLayout
       skyState={skyState}
@@ -44,38 +58,38 @@ export default function TodayScreen(): JSX.Element {
       hero={
         <>
           <TabHeader subtitle={formatRelativeDate(t, date, today)} />
-          {general && (
-            <ScoreHero
-              score={general.score}
-              statusText={
-                general.eveningWindow
-                  ? formatWindowReasons(t, general.eveningWindow)
-                  : ''
-              }
-              onPress={() =>
-                navigation.navigate('Detail', { scoreId: 'general' })
-              }
+          {date !== today && (
+            <BackToTodayButton
+              onPress={() => dispatch(updateSelection({ date: null }))}
             />
           )}
-          {!general && (isLoading ? <HeroSkeleton /> : <MissingScoreHero />)}
+          {isFirstLoad && <HeroSkeleton />}
+          {isWeatherMissing && <MissingScoreHero />}
+          {dayForecast && (
+            <TodayHero location={location} dayForecast={dayForecast} />
+          )}
         </>
       }
     >
-      {date !== today && (
-        <Button
-          variant="outline"
-          label={t('today.backToToday')}
-          onPress={() => dispatch(updateSelection({ date: null }))}
-        />
+      {isFirstLoad && <WindowCardsSkeleton />}
+      {isWeatherMissing && <TodayMissingWeather />}
+      {dayForecast && (
+        <>
+          <StaleForecastNotice />
+          <TodayWindows location={location} dayForecast={dayForecast} />
+        </>
       )}
-      {general && <StaleForecastNotice />}
+      <TodayPrompts />
       <SpeciesList
         date={date}
         lat={location.lat}
         scores={dayForecast?.scores}
-        isLoading={isLoading && !general}
+        isLoading={isFirstLoad}
         onSelect={scoreId => navigation.navigate('Detail', { scoreId })}
       />
+      {dayForecast && (
+        <TodayWind key={date} location={location} dayForecast={dayForecast} />
+      )}
       <ScoreFooter />
     </SkyLayout>
   );

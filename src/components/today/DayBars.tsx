@@ -1,6 +1,5 @@
 import { memo, type JSX } from 'react';
 import Svg, { Rect } from 'react-native-svg';
-import { getScoreBand } from '../../domain/scoreBand';
 import { colors } from '../../theme/colors';
 import { getScoreColorName } from '../../theme/scoreColor';
 import type { ScoreHour } from '../../types/score';
@@ -14,7 +13,7 @@ interface DayBarsProps {
   width: number;
 }
 
-/** One bar per hour. Good hours are opaque, and an hour of legal night is a dot. */
+/** One bar per hour. The best hours are the brightest, and an hour of legal night is a dot. */
 export default memo(function DayBars({
   hours,
   width,
@@ -25,7 +24,7 @@ export default memo(function DayBars({
       {hours.map(({ time, score, night }, index) => {
         const height = interpolateClamped(
           score,
-          [20, 100],
+          [25, 100],
           [MIN_BAR_HEIGHT, HEIGHT],
         );
         return (
@@ -37,7 +36,7 @@ export default memo(function DayBars({
             height={height}
             rx={1}
             fill={colors[night ? 'textCaption' : getScoreColorName(score)]}
-            opacity={getScoreBand(score) === 'good' ? 1 : 0.55}
+            opacity={interpolateClamped(score, [72, 86], [0.5, 1])}
           />
         );
       })}

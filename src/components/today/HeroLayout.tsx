@@ -9,7 +9,7 @@ import { interpolateClamped } from '../../utils/math';
 import AppText from '../common/AppText';
 import ScoreRing from '../common/ScoreRing';
 
-const HORIZON_HEIGHT = 90;
+const HORIZON_HEIGHT = 98;
 
 interface HeroLayoutProps {
   score: number | null;

@@ -12,23 +12,29 @@ import HeroLayout from './HeroLayout';
 interface ScoreHeroProps {
   score: number;
   statusText: string;
+  /** Replaces the rank with a warning, so that the title never praises a dangerous sit. */
+  hasHazard: boolean;
   onPress: () => void;
 }
 
 export default function ScoreHero({
   score,
   statusText,
+  hasHazard,
   onPress,
 }: ScoreHeroProps): JSX.Element {
   const { t } = useTranslation();
-  const rank = t(`today.rank.${getDayRank(score)}`);
+  const title = t(
+    hasHazard ? 'today.hazardTitle' : `today.rank.${getDayRank(score)}`,
+  );
   return (
     <Touchable
-      aria-label={`${t('species.name.general')}, ${formatScoreLabel(t, score)}. ${rank}. ${statusText} ${t('today.seeWhy')}`}
+      aria-label={`${t('species.name.general')}, ${formatScoreLabel(t, score)}. ${title}. ${statusText} ${t('today.seeWhy')}`}
       onPress={onPress}
     >
       <HeroLayout score={score}>
-        <AppText variant="subtitle">{rank}</AppText>
+        {hasHazard && <Icon name="alert" color="error" />}
+        <AppText variant="subtitle">{title}</AppText>
         <AppText variant="secondary">{statusText}</AppText>
         <View style={styles.pill}>
           <AppText variant="label">{t('today.seeWhy')}</AppText>

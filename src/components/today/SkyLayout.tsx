@@ -13,7 +13,7 @@ import type { SkyState } from '../../types/astro';
 import Landscape from '../common/Landscape';
 
 /** Keeps the bright part of the sky below the hero's text, however many lines that has. */
-const GRADIENT_HEIGHT = 290;
+const GRADIENT_HEIGHT = 324;
 
 interface SkyLayoutProps {
   skyState: SkyState;

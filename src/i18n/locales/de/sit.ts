@@ -24,4 +24,23 @@ export const sit: Texts['sit'] = {
     pressureFalling: 'fallender Luftdruck',
     twilight: 'in der Dämmerung tritt das Wild aus',
   },
+  timeOfDay: {
+    morning: 'am Morgen',
+    evening: 'am Abend',
+    night: 'in der Nacht',
+  },
+  reasonSentence: 'Rechne {{timeOfDay}} mit {{clauses}}.',
+  clauseList: '{{leading}} und {{last}}',
+  reasonClause: {
+    cold: 'kühler Luft',
+    calm: 'wenig Wind',
+    drizzleAfterRain: 'nachlassendem Regen',
+    pressureRising: 'steigendem Luftdruck',
+    pressureSteady: 'stabilem Luftdruck',
+    warm: 'warmer Luft',
+    windy: 'viel Wind',
+    precipitation: 'Nässe',
+    pressureFalling: 'fallendem Luftdruck',
+    twilight: 'unauffälligem Wetter',
+  },
 };

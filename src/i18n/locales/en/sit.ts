@@ -18,4 +18,23 @@ export const sit = {
     pressureFalling: 'pressure falling',
     twilight: 'twilight brings the game out',
   },
+  timeOfDay: {
+    morning: 'in the morning',
+    evening: 'towards dusk',
+    night: 'at night',
+  },
+  reasonSentence: '{{clauses}} {{timeOfDay}}.',
+  clauseList: '{{leading}} and {{last}}',
+  reasonClause: {
+    cold: 'it is cool',
+    calm: 'the wind is light',
+    drizzleAfterRain: 'the rain eases off',
+    pressureRising: 'pressure rises',
+    pressureSteady: 'pressure holds',
+    warm: 'it is warm',
+    windy: 'the wind is strong',
+    precipitation: 'the weather is wet',
+    pressureFalling: 'pressure falls',
+    twilight: 'the light matters more than the weather',
+  },
 };

@@ -1,0 +1,13 @@
+import type { Translate } from '../../types/translate';
+import { MS_PER_MINUTE } from '../../utils/calendar';
+import { formatDuration } from '../format/formatTime';
+
+/** Counts from the minute that the phone's clock shows to `time`, and never returns "0 min". */
+export function formatCountdown(
+  t: Translate,
+  now: number,
+  time: number,
+): string {
+  const minuteStart = now - (now % MS_PER_MINUTE);
+  return formatDuration(t, Math.max(time - minuteStart, MS_PER_MINUTE));
+}
