@@ -1,5 +1,9 @@
 import { countAppOpen } from '../../domain/prompts/appOpens';
-import { chooseAllowedPrompt } from '../../domain/prompts/promptRules';
+import {
+  chooseAllowedPrompt,
+  isRatingDue,
+} from '../../domain/prompts/promptRules';
+import { selectVisibleTodayScore } from '../selectors/prompts';
 import { selectHasLocation } from '../selectors/selection';
 import { setAllowedPrompt } from '../slices/prompts';
 import { updateSettings } from '../slices/settings';
@@ -14,5 +18,22 @@ export function recordAppOpen(): AppThunk {
     });
     dispatch(updateSettings(usage));
     dispatch(setAllowedPrompt(chooseAllowedPrompt(getState().settings)));
+  };
+}
+
+export function requestRatingIfDue(): AppThunk {
+  return (dispatch, getState, { appLifecycle, reviewPrompter }) => {
+    const state = getState();
+    const isDue = isRatingDue({
+      settings: state.settings,
+      allowedPrompt: state.prompts.allowedPrompt,
+      now: state.clock.now,
+      isInForeground: appLifecycle.isInForeground(),
+      todayScore: selectVisibleTodayScore(state),
+    });
+    if (isDue) {
+      dispatch(updateSettings({ ratingAsked: true }));
+      reviewPrompter.requestReview();
+    }
   };
 }

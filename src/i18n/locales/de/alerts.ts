@@ -48,12 +48,12 @@ export const alerts: Texts['alerts'] = {
     title: 'Vorlauf',
     oneDay: '1\u00A0Tag',
     days: '{{leadDays}}\u00A0Tage',
-    locked: '{{label}}, nur mit Premium',
+    locked: '{{leadTime}}, nur mit Premium',
     freeDescription:
-      'Du erfährst es am selben Tag. Mit Premium bis zu {{leadDays}}\u00A0Tage vorher, für alle deine Reviere.',
+      'Du erfährst es am selben Tag. Mit Premium bis zu {{leadTime}} vorher, für alle deine Reviere.',
     sameDayDescription: 'Du erfährst es am selben Tag, für alle deine Reviere.',
     aheadDescription:
-      'Du erfährst es bis zu {{label}} vorher, für alle deine Reviere.',
+      'Du erfährst es bis zu {{leadTime}} vorher, für alle deine Reviere.',
   },
   timingNote:
     'Dein Handy bestimmt, wann Highseat die Vorhersage prüft. Der Energiesparmodus kann Mitteilungen verzögern oder verhindern.',
@@ -63,5 +63,7 @@ export const alerts: Texts['alerts'] = {
       'Eine lautlose Mitteilung bei besonders guten Bedingungen. Ohne Werbung, höchstens eine am Tag.',
     dismiss: 'Nein danke',
     accept: 'Einschalten',
+    confirmation: 'Mitteilungen sind an.',
+    adjust: 'Anpassen',
   },
 };

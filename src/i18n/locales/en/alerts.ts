@@ -46,13 +46,13 @@ export const alerts = {
     title: 'Lead time',
     oneDay: '1\u00A0day',
     days: '{{leadDays}}\u00A0days',
-    locked: '{{label}}, needs Premium',
+    locked: '{{leadTime}}, needs Premium',
     freeDescription:
-      'You hear on the day itself. Premium tells you up to {{leadDays}}\u00A0days ahead, for all your hunting grounds.',
+      'You hear on the day itself. Premium tells you up to {{leadTime}} ahead, for all your hunting grounds.',
     sameDayDescription:
       'You hear on the day itself, for all your hunting grounds.',
     aheadDescription:
-      'You hear up to {{label}} ahead, for all your hunting grounds.',
+      'You hear up to {{leadTime}} ahead, for all your hunting grounds.',
   },
   timingNote:
     'Your phone decides when Highseat checks the forecast. Power saving can delay or stop alerts.',
@@ -62,5 +62,7 @@ export const alerts = {
       'A silent alert when conditions stand out. No advertising, one a day at most.',
     dismiss: 'No thanks',
     accept: 'Turn on alerts',
+    confirmation: 'Alerts are on.',
+    adjust: 'Adjust',
   },
 };
