@@ -4,52 +4,55 @@ import { MS_PER_DAY } from '../../utils/calendar';
 import { getLocalDate } from '../../utils/timeZone';
 import { getAlertId } from './alertId';
 
-const REPEAT_LIMIT_MS = 14 * MS_PER_DAY;
-const RETENTION_MS = 30 * MS_PER_DAY;
+const REPEAT_LIMIT_DAYS = 14;
+const RETENTION_DAYS = 30;
 
-/** Negative after the clock was set back. */
-function getAgeMs({ sentAt }: SentAlert, now: number): number {
-  return now - Date.parse(sentAt);
+export interface AlertHistory {
+  sentAlerts: readonly SentAlert[];
+  now: number;
+  deviceTimeZone: string;
+}
+
+/**
+ * Returns the number of dates from `sentAt` to `now`, both in the device's current zone.
+ * It is negative after the clock was set back.
+ */
+function getAgeDays(
+  { sentAt }: SentAlert,
+  { now, deviceTimeZone }: AlertHistory,
+): number {
+  const sentDate = getLocalDate(deviceTimeZone, Date.parse(sentAt));
+  const deviceDate = getLocalDate(deviceTimeZone, now);
+  return (Date.parse(deviceDate) - Date.parse(sentDate)) / MS_PER_DAY;
 }
 
 export function isAlreadySent(
   dayScore: DayScore,
-  sentAlerts: readonly SentAlert[],
+  { sentAlerts }: AlertHistory,
 ): boolean {
   return sentAlerts.some(alert => getAlertId(alert) === getAlertId(dayScore));
 }
 
-/** Both dates are taken in the device's current zone, whichever zone it had at `sentAt`. */
-export function hasAlertOnDeviceDate(
-  sentAlerts: readonly SentAlert[],
-  deviceTimeZone: string,
-  now: number,
-): boolean {
-  const deviceDate = getLocalDate(deviceTimeZone, now);
-  return sentAlerts.some(
-    ({ sentAt }) =>
-      getLocalDate(deviceTimeZone, Date.parse(sentAt)) === deviceDate,
-  );
+export function hasAlertOnDeviceDate(history: AlertHistory): boolean {
+  return history.sentAlerts.some(alert => getAgeDays(alert, history) === 0);
 }
 
 /**
- * Compares `dayScore` with each alert of its species within 14 days of `now`, in either direction:
+ * Compares `dayScore` with each alert of its species within 14 days, in either direction:
  * a clock that is set back neither lifts the limit nor extends it indefinitely.
  */
 export function exceedsRecentAlerts(
   dayScore: DayScore,
-  sentAlerts: readonly SentAlert[],
-  now: number,
+  history: AlertHistory,
 ): boolean {
-  return sentAlerts
+  return history.sentAlerts
     .filter(alert => alert.speciesId === dayScore.speciesId)
-    .filter(alert => Math.abs(getAgeMs(alert, now)) < REPEAT_LIMIT_MS)
+    .filter(alert => Math.abs(getAgeDays(alert, history)) <= REPEAT_LIMIT_DAYS)
     .every(alert => dayScore.score > alert.score);
 }
 
-export function listExpiredAlerts(
-  sentAlerts: readonly SentAlert[],
-  now: number,
-): SentAlert[] {
-  return sentAlerts.filter(alert => getAgeMs(alert, now) > RETENTION_MS);
+export function listExpiredAlerts(history: AlertHistory): SentAlert[] {
+  return history.sentAlerts.filter(
+    alert => getAgeDays(alert, history) > RETENTION_DAYS,
+  );
 }

@@ -1,4 +1,3 @@
-import type { SentAlert } from '../../types/alert';
 import type { Location } from '../../types/location';
 import type { DayForecast, DayScore, SitWindow } from '../../types/score';
 import type { Settings } from '../../types/settings';
@@ -9,6 +8,7 @@ import {
   exceedsRecentAlerts,
   hasAlertOnDeviceDate,
   isAlreadySent,
+  type AlertHistory,
 } from './alertHistory';
 import { getEffectiveLeadDays } from './alertSettings';
 
@@ -18,12 +18,9 @@ export interface AlertCandidate {
   window: SitWindow;
 }
 
-export interface AlertInputs {
+export interface AlertInputs extends AlertHistory {
   access: Access;
   settings: Settings;
-  sentAlerts: readonly SentAlert[];
-  now: number;
-  deviceTimeZone: string;
   /** Returns undefined when `date` needs weather data. */
   getScores: (
     location: Location,
@@ -43,15 +40,12 @@ function listMonitoredScores(
     .flatMap(scores => settings.notifySpecies.map(id => scores[id]));
 }
 
-function isEligible(
-  dayScore: DayScore,
-  { settings, sentAlerts, now }: AlertInputs,
-): boolean {
+function isEligible(dayScore: DayScore, inputs: AlertInputs): boolean {
+  const { notifyThreshold, limitRepeatAlerts } = inputs.settings;
   return (
-    dayScore.score >= settings.notifyThreshold &&
-    !isAlreadySent(dayScore, sentAlerts) &&
-    (!settings.limitRepeatAlerts ||
-      exceedsRecentAlerts(dayScore, sentAlerts, now))
+    dayScore.score >= notifyThreshold &&
+    !isAlreadySent(dayScore, inputs) &&
+    (!limitRepeatAlerts || exceedsRecentAlerts(dayScore, inputs))
   );
 }
 
@@ -71,14 +65,10 @@ function listCandidates(
 export function chooseAlertCandidate(
   inputs: AlertInputs,
 ): AlertCandidate | null {
-  const { access, settings, sentAlerts, deviceTimeZone, now } = inputs;
-  if (
-    !settings.notifyEnabled ||
-    hasAlertOnDeviceDate(sentAlerts, deviceTimeZone, now)
-  ) {
+  if (!inputs.settings.notifyEnabled || hasAlertOnDeviceDate(inputs)) {
     return null;
   }
-  const candidates = access.locations
+  const candidates = inputs.access.locations
     .flatMap(location => listCandidates(location, inputs))
     .sort((first, second) => compareDayScores(first.dayScore, second.dayScore));
   return candidates[0] ?? null;

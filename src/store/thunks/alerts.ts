@@ -10,7 +10,7 @@ import { saveState } from './persistence';
 export function pruneSentAlerts(): AppThunk {
   return (dispatch, getState) => {
     const { sentAlerts, clock } = getState();
-    for (const record of listExpiredAlerts(sentAlerts, clock.now)) {
+    for (const record of listExpiredAlerts({ sentAlerts, ...clock })) {
       dispatch(removeSentAlert(record));
     }
   };

@@ -4,6 +4,7 @@ import { updateClock } from './clock';
 import { checkEntitlement } from './entitlement';
 import { refreshForecasts } from './forecasts';
 import { saveState } from './persistence';
+import { publishWidgetSnapshot } from './widgets';
 
 /** Milliseconds from the job's start. The system allows the job 30 s, and a request can take 10 s. */
 const DEADLINES_MS = {
@@ -54,6 +55,7 @@ export function runBackgroundJob(): AppThunk<Promise<void>> {
       DEADLINES_MS.refresh,
     );
     await runStep(sendDueAlert(), DEADLINES_MS.alert);
+    await runStep(publishWidgetSnapshot(), DEADLINES_MS.widgets);
     await dispatch(saveState());
   };
 }
