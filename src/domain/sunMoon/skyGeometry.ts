@@ -1,0 +1,77 @@
+import { line } from 'd3-shape';
+import type { Coordinates } from '../../types/location';
+import type { TimeRange } from '../../types/time';
+import { MS_PER_MINUTE } from '../../utils/calendar';
+import { RADIANS_PER_DEGREE } from '../../utils/math';
+import { computeMoonAltitude, computeSunAltitude } from '../astro/sky';
+import { convertTimeToX } from '../chart/hourAxis';
+
+// Distances in points from the chart's top edge
+export const HORIZON_Y = 124;
+export const PLOT_HEIGHT = 156;
+const HIGHEST_PATH_Y = 30;
+
+const SAMPLE_STEP_MS = 10 * MS_PER_MINUTE;
+const MAX_MOON_DECLINATION_DEG = 29;
+const ALTITUDE_FUNCTIONS = {
+  sun: computeSunAltitude,
+  moon: computeMoonAltitude,
+};
+
+type CelestialBody = keyof typeof ALTITUDE_FUNCTIONS;
+
+export interface SkyViewport {
+  observer: Coordinates;
+  range: TimeRange;
+  width: number;
+}
+
+export interface SkyPoint {
+  x: number;
+  y: number;
+  altitudeDeg: number;
+}
+
+/**
+ * The scale depends on `lat` alone, so the dates of a location are comparable.
+ * It is linear in the altitude's sine, which keeps a path through the zenith smooth.
+ */
+function convertAltitudeToY(altitudeDeg: number, lat: number): number {
+  const maxAltitudeDeg = Math.min(
+    90,
+    90 - Math.abs(lat) + MAX_MOON_DECLINATION_DEG,
+  );
+  const heightRatio =
+    Math.sin(altitudeDeg * RADIANS_PER_DEGREE) /
+    Math.sin(maxAltitudeDeg * RADIANS_PER_DEGREE);
+  return HORIZON_Y - heightRatio * (HORIZON_Y - HIGHEST_PATH_Y);
+}
+
+export function computeSkyPoint(
+  body: CelestialBody,
+  { observer, range, width }: SkyViewport,
+  timestamp: number,
+): SkyPoint {
+  const altitudeDeg = ALTITUDE_FUNCTIONS[body](observer, timestamp);
+  return {
+    x: convertTimeToX(timestamp, range, width),
+    y: convertAltitudeToY(altitudeDeg, observer.lat),
+    altitudeDeg,
+  };
+}
+
+/** Samples `viewport.range` every 10 min, including both ends. */
+export function sampleSkyPoints(
+  body: CelestialBody,
+  viewport: SkyViewport,
+): SkyPoint[] {
+  const { start, end } = viewport.range;
+  const stepCount = Math.ceil((end - start) / SAMPLE_STEP_MS);
+  return Array.from({ length: stepCount + 1 }, (_, index) =>
+    computeSkyPoint(body, viewport, start + index * SAMPLE_STEP_MS),
+  );
+}
+
+export function buildSkyPath(points: readonly SkyPoint[]): string {
+  return line()(points.map(({ x, y }) => [x, y])) ?? '';
+}
