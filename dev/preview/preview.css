@@ -83,3 +83,25 @@ body[data-time] {
     background: currentColor;
   }
 }
+
+/* react-native-web draws a small Material 2 switch and ignores `thumbColor` while it is on. */
+div:has(> input[role='switch']) {
+  width: 48px !important;
+  height: 30px !important;
+
+  > :nth-child(1) {
+    height: 100%;
+    border-radius: 15px !important;
+  }
+
+  > :nth-child(2) {
+    width: 26px !important;
+    height: 26px !important;
+    margin: 2px !important;
+    background: white !important;
+  }
+
+  &:has(:checked) > :nth-child(2) {
+    left: 18px;
+  }
+}
