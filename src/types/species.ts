@@ -60,7 +60,7 @@ export interface FactorWeights {
   moon: number;
 }
 
-export type CurveOrigin =
+type CurveOrigin =
   { kind: 'cameraTraps'; eventCount: number } | { kind: 'estimate' };
 
 export interface Species {

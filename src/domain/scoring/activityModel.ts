@@ -1,9 +1,6 @@
 import { ALL_SPECIES, getSpecies } from '../../data/species';
-import type {
-  FactorWeights,
-  ScoreId,
-  SeasonalPhase,
-} from '../../types/species';
+import type { Factor } from '../../types/score';
+import type { FactorWeights, ScoreId } from '../../types/species';
 import { computeMean } from '../../utils/math';
 import { getSeasonalPhase } from './seasonalPhase';
 
@@ -14,7 +11,7 @@ export interface ActivityModel {
   id: ScoreId;
   activityCurve: readonly number[];
   weights: FactorWeights;
-  phase: SeasonalPhase | null;
+  season: Factor | null;
   hasLegalNight: boolean;
 }
 
@@ -24,7 +21,7 @@ const GENERAL_MODEL: ActivityModel = {
     computeMean(ALL_SPECIES.map(species => species.activityCurve[index] ?? 0)),
   ),
   weights: { wind: 1, precipitation: 1, temperature: 1, moon: 0.5 },
-  phase: null,
+  season: null,
   hasLegalNight: false,
 };
 
@@ -37,11 +34,12 @@ export function getActivityModel(
     return GENERAL_MODEL;
   }
   const species = getSpecies(id);
+  const phase = getSeasonalPhase(species, date, lat);
   return {
     id,
     activityCurve: species.activityCurve,
     weights: species.weights,
-    phase: getSeasonalPhase(species, date, lat),
+    season: { key: 'season', points: phase.boost, raw: { phase: phase.name } },
     hasLegalNight: species.hasLegalNight,
   };
 }

@@ -1,5 +1,5 @@
 import type { AdjacentAstroDays, SolunarKind } from '../../types/astro';
-import type { FactorRawValues } from '../../types/score';
+import type { Factor, FactorRawValues } from '../../types/score';
 import type { TimeRange } from '../../types/time';
 import { MS_PER_DAY, MS_PER_MINUTE } from '../../utils/calendar';
 import {
@@ -17,10 +17,10 @@ const SUNRISE_SUN_TIME = 6;
 const SUNSET_SUN_TIME = 18;
 
 const POLAR_TWILIGHT_TERM: Term<'twilight'> = { points: 0, raw: null };
-const SOLUNAR_TERMS = {
-  major: { points: 5, raw: { period: 'major' } },
-  minor: { points: 2, raw: { period: 'minor' } },
-  none: { points: 0, raw: { period: null } },
+const SOLUNAR_FACTORS = {
+  major: { key: 'solunar', points: 5, raw: { period: 'major' } },
+  minor: { key: 'solunar', points: 2, raw: { period: 'minor' } },
+  none: { key: 'solunar', points: 0, raw: { period: null } },
 } as const;
 
 export interface AstroTerms {
@@ -28,7 +28,7 @@ export interface AstroTerms {
   sunTime: number;
   twilight: Term<'twilight'>;
   moon: Term<'moon'>;
-  solunar: Term<'solunar'>;
+  solunar: Factor;
 }
 
 function computeSunTime(
@@ -62,16 +62,16 @@ function computeMoonTerm(raw: FactorRawValues['moon']): Term<'moon'> {
   return { points: raw.isSunUp ? 0 : 10 * visibleIllumination - 5, raw };
 }
 
-function getSolunarTerm(
+function getSolunarFactor(
   timestamp: number,
   { major, minor }: Record<SolunarKind, TimeRange[]>,
-): Term<'solunar'> {
+): Factor {
   if (findRangeAt(major, timestamp)) {
-    return SOLUNAR_TERMS.major;
+    return SOLUNAR_FACTORS.major;
   }
   return findRangeAt(minor, timestamp)
-    ? SOLUNAR_TERMS.minor
-    : SOLUNAR_TERMS.none;
+    ? SOLUNAR_FACTORS.minor
+    : SOLUNAR_FACTORS.none;
 }
 
 /** Returns the terms as a function of time, valid from the previous date's noon to the next date's. */
@@ -111,7 +111,7 @@ export function createAstroTermsFunction(
         isMoonUp: findRangeAt(moonUpRanges, timestamp) !== undefined,
         isSunUp: interval ? interval.isDay : isPolarDay,
       }),
-      solunar: getSolunarTerm(timestamp, solunarRanges),
+      solunar: getSolunarFactor(timestamp, solunarRanges),
     };
   };
 }

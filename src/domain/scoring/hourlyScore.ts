@@ -5,6 +5,7 @@ import { findRangeAt } from '../../utils/timeRange';
 import { interpolateActivity, type ActivityModel } from './activityModel';
 import type { Conditions } from './conditions';
 import { findBoundaryInRange } from './legalNight';
+import { roundPoints } from './term';
 
 export const BASE_SCORE = 50;
 
@@ -13,14 +14,9 @@ const MAX_SCORE = 100;
 
 type FactorPoints = Record<Exclude<FactorKey, 'limit' | 'legalNight'>, number>;
 
-/** Returns 0 where `Math.round` returns -0, which a number formatter prints with a sign. */
-function roundPoints(points: number): number {
-  return Math.round(points) || 0;
-}
-
 function computeFactorPoints(
   { weather, astro }: Conditions,
-  { activityCurve, weights, phase }: ActivityModel,
+  { activityCurve, weights, season }: ActivityModel,
 ): FactorPoints {
   const activity = interpolateActivity(activityCurve, astro.sunTime);
   return {
@@ -29,11 +25,11 @@ function computeFactorPoints(
     precipitation: roundPoints(
       weather.precipitation.points * weights.precipitation,
     ),
-    pressure: roundPoints(weather.pressure.points),
+    pressure: weather.pressure.points,
     temperature: roundPoints(weather.temperature.points * weights.temperature),
     moon: roundPoints(astro.moon.points * weights.moon),
     solunar: astro.solunar.points,
-    season: phase?.boost ?? 0,
+    season: season?.points ?? 0,
   };
 }
 
@@ -54,7 +50,7 @@ function computeUnclampedScore(points: FactorPoints): number {
 function listFactors(
   points: FactorPoints,
   { weather, astro }: Conditions,
-  { phase }: ActivityModel,
+  { season }: ActivityModel,
 ): Factor[] {
   const factors: Factor[] = [
     { key: 'twilight', points: points.twilight, raw: astro.twilight.raw },
@@ -64,23 +60,16 @@ function listFactors(
       points: points.precipitation,
       raw: weather.precipitation.raw,
     },
-    { key: 'pressure', points: points.pressure, raw: weather.pressure.raw },
+    weather.pressure,
     {
       key: 'temperature',
       points: points.temperature,
       raw: weather.temperature.raw,
     },
     { key: 'moon', points: points.moon, raw: astro.moon.raw },
-    { key: 'solunar', points: points.solunar, raw: astro.solunar.raw },
+    astro.solunar,
   ];
-  if (phase) {
-    factors.push({
-      key: 'season',
-      points: points.season,
-      raw: { phase: phase.name },
-    });
-  }
-  return factors;
+  return season ? factors.concat(season) : factors;
 }
 
 /** Returns the score alone, without legal night and without allocating a factor list. */

@@ -5,3 +5,8 @@ export interface Term<Key extends FactorKey> {
   points: number;
   raw: FactorRawValues[Key];
 }
+
+/** Returns 0 where `Math.round` returns -0, which a number formatter prints with a sign. */
+export function roundPoints(points: number): number {
+  return Math.round(points) || 0;
+}

@@ -1,7 +1,7 @@
-import type { HourlyWeather } from '../../types/score';
+import type { Factor, HourlyWeather } from '../../types/score';
 import { MS_PER_HOUR } from '../../utils/calendar';
 import { interpolateClamped } from '../../utils/math';
-import type { Term } from './term';
+import { roundPoints, type Term } from './term';
 
 /** The number of earlier hours that the precipitation and pressure terms read. */
 export const LOOKBACK_HOUR_COUNT = 3;
@@ -14,7 +14,7 @@ export interface WeatherTerms {
   hour: HourlyWeather;
   wind: Term<'wind'>;
   precipitation: Term<'precipitation'>;
-  pressure: Term<'pressure'>;
+  pressure: Factor;
   temperature: Term<'temperature'>;
 }
 
@@ -44,19 +44,24 @@ function computePrecipitationTerm(
   };
 }
 
-function computePressureTerm(
+function computePressureFactor(
   { time, pressureHpa }: HourlyWeather,
   earlierHours: readonly HourlyWeather[],
-): Term<'pressure'> {
+): Factor {
   const reference = earlierHours.find(
     earlier => earlier.time === time - LOOKBACK_MS,
   );
   if (!reference) {
-    return { points: 0, raw: { pressureHpa, changeHpa: null } };
+    return {
+      key: 'pressure',
+      points: 0,
+      raw: { pressureHpa, changeHpa: null },
+    };
   }
   const changeHpa = pressureHpa - reference.pressureHpa;
   return {
-    points: interpolateClamped(changeHpa, [-3, -0.5], [-10, 10]),
+    key: 'pressure',
+    points: roundPoints(interpolateClamped(changeHpa, [-3, -0.5], [-10, 10])),
     raw: { pressureHpa, changeHpa },
   };
 }
@@ -85,7 +90,7 @@ export function computeWeatherTerms(
     hour,
     wind: computeWindTerm(hour),
     precipitation: computePrecipitationTerm(hour, earlierHours),
-    pressure: computePressureTerm(hour, earlierHours),
+    pressure: computePressureFactor(hour, earlierHours),
     temperature: computeTemperatureTerm(hour, normC),
   };
 }

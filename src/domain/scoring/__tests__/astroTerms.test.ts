@@ -156,6 +156,7 @@ describe('solunar', () => {
 
   test('a major period gives +5', () => {
     expect(getTerms(major.start).solunar).toEqual({
+      key: 'solunar',
       points: 5,
       raw: { period: 'major' },
     });
@@ -163,6 +164,7 @@ describe('solunar', () => {
 
   test('a minor period gives +2', () => {
     expect(getTerms(minor.start).solunar).toEqual({
+      key: 'solunar',
       points: 2,
       raw: { period: 'minor' },
     });
@@ -170,6 +172,7 @@ describe('solunar', () => {
 
   test('the end of a period gives 0', () => {
     expect(getTerms(major.end).solunar).toEqual({
+      key: 'solunar',
       points: 0,
       raw: { period: null },
     });
