@@ -3,26 +3,24 @@ import {
   BillingError,
   type Entitlement,
   type Plan,
+  type PlanPeriod,
 } from '../../src/types/billing';
 import type { Billing } from '../../src/types/services';
 import { formatIsoDateTime, MS_PER_DAY } from '../../src/utils/calendar';
 import type { FakeDevice, FakeSubscription } from './createFakeDevice';
 import { SLOW_RESPONSE_MS, waitForDelay } from './waitForDelay';
 
-const PLANS: Plan[] = [
-  {
-    productId: PRODUCT_IDS.monthly,
-    period: 'monthly',
-    price: '€2.99',
-    priceAmount: 2.99,
-  },
-  {
-    productId: PRODUCT_IDS.yearly,
-    period: 'yearly',
-    price: '€19.99',
-    priceAmount: 19.99,
-  },
-];
+const PLAN_PERIODS = ['monthly', 'yearly'] as const;
+const PRICE_AMOUNTS = { monthly: 2.99, yearly: 19.99 };
+
+/** Formats the price for `languageCode`, as a store does. */
+export function buildPlan(period: PlanPeriod, languageCode: string): Plan {
+  const priceAmount = PRICE_AMOUNTS[period];
+  const digits = priceAmount.toFixed(2);
+  const price =
+    languageCode === 'de' ? `${digits.replace('.', ',')}\u00A0€` : `€${digits}`;
+  return { productId: PRODUCT_IDS[period], period, price, priceAmount };
+}
 
 export function buildSubscription(
   status: FakeSubscription['status'],
@@ -65,7 +63,9 @@ export function createFakeBilling(device: FakeDevice): Billing {
   return {
     async getPlans() {
       await connectToStore();
-      return PLANS;
+      return PLAN_PERIODS.map(period =>
+        buildPlan(period, device.getState().languageCode),
+      );
     },
     async purchase(productId) {
       await connectToStore();

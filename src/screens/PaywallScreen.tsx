@@ -35,8 +35,17 @@ export default function PaywallScreen({
     reloadPlans();
   }
 
-  const footer = (
-    <>
+  return (
+    <PaywallLayout onClose={() => navigation.goBack()}>
+      <BenefitList />
+      {!isStoreUnavailable && (
+        <PlanPicker
+          plans={plans}
+          selectedPlan={selectedPlan}
+          isSelectionFixed={isBusy}
+          onSelect={plan => setSelectedProductId(plan.productId)}
+        />
+      )}
       {visibleFailure && <BillingNotice failure={visibleFailure} />}
       {isStoreUnavailable ? (
         <Button label={t('common.retry')} icon="refresh" onPress={retryStore} />
@@ -54,20 +63,6 @@ export default function PaywallScreen({
         onRestore={startRestore}
         onOpenPage={page => navigation.navigate('About', { page })}
       />
-    </>
-  );
-
-  return (
-    <PaywallLayout footer={footer} onClose={() => navigation.goBack()}>
-      <BenefitList />
-      {!isStoreUnavailable && (
-        <PlanPicker
-          plans={plans}
-          selectedPlan={selectedPlan}
-          isSelectionFixed={isBusy}
-          onSelect={plan => setSelectedProductId(plan.productId)}
-        />
-      )}
     </PaywallLayout>
   );
 }

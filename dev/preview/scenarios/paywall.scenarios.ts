@@ -1,3 +1,4 @@
+import { buildPlan } from '../../fakes/createFakeBilling';
 import type { FakeDeviceState } from '../../fakes/createFakeDevice';
 import type { Scenario, ScenarioContext, Scenarios } from './types';
 
@@ -13,12 +14,13 @@ function buildRequestScenario(
   return {
     async runSteps(context) {
       const { device, pressControl, t } = context;
+      const { price } = buildPlan('yearly', device.getState().languageCode);
       await openPaywall(context);
       await pressControl(t('paywall.yearly.name'));
       device.updateState({ billingMode });
       await pressControl(
         request === 'purchase'
-          ? t('paywall.yearly.buy', { price: '€19.99' })
+          ? t('paywall.yearly.buy', { price })
           : t('paywall.restore'),
       );
     },

@@ -37,6 +37,9 @@ export const scenarios: Scenarios = {
     },
   },
   'week-days': buildScenario('days'),
+  'week-best-on-future-date': buildScenario('days', {
+    now: Date.parse('2027-10-27T22:00+02:00'),
+  }),
   'week-loading': buildScenario('days', { weatherMode: 'timeout' }),
   'week-offline': buildScenario('days', {
     weatherMode: 'offline',

@@ -29,7 +29,7 @@ export default function BenefitList(): JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: 10 },
+  list: { gap: 10, marginBottom: 8 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 14 },
   text: { flex: 1 },
 });

@@ -1,8 +1,7 @@
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { BillingFailure } from '../../domain/billing/billingFailure';
-import { spacing } from '../../theme/layout';
 import Notice from '../common/Notice';
 
 const FAILURE_ICONS = {
@@ -22,7 +21,7 @@ export default function BillingNotice({
 }: BillingNoticeProps): JSX.Element {
   const { t } = useTranslation();
   return (
-    <View accessible role="alert" style={styles.notice}>
+    <View accessible role="alert">
       <Notice
         {...FAILURE_ICONS[failure]}
         message={t(`paywall.failure.${failure}`)}
@@ -30,7 +29,3 @@ export default function BillingNotice({
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { marginBottom: spacing.gap },
-});

@@ -4,17 +4,23 @@ import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../theme/layout';
 import AppText from '../common/AppText';
 import Landscape from '../common/Landscape';
+import { useIsCompactLayout } from '../common/useIsCompactLayout';
 
 /** Grows into the height that the rest of Paywall leaves free. */
 export default function PaywallHero(): JSX.Element {
   const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
   return (
     <View style={styles.hero}>
       <Landscape skyState="twilight" />
       <AppText variant="overline" color="accent">
         {t('common.premiumName')}
       </AppText>
-      <AppText role="heading" variant="title" style={styles.title}>
+      <AppText
+        role="heading"
+        variant="title"
+        style={!isCompact && styles.largeTitle}
+      >
         {t('paywall.title')}
       </AppText>
       <AppText variant="secondary">{t('paywall.subtitle')}</AppText>
@@ -30,5 +36,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.screen + sizes.touchTarget,
     paddingBottom: 112,
   },
-  title: { fontSize: 32, lineHeight: 38 },
+  largeTitle: { fontSize: 32, lineHeight: 38 },
 });

@@ -7,33 +7,30 @@ import { skyPalettes } from '../../theme/sky';
 import IconButton from '../common/IconButton';
 import PaywallHero from './PaywallHero';
 
-const HORIZONTAL_PADDING = 20;
-
 interface PaywallLayoutProps {
-  /** Stays visible below the scrolled content. */
-  footer: ReactNode;
   onClose: () => void;
   children: ReactNode;
 }
 
+/** Scrolls the hero and `children` below the status bar. The close button stays in place. */
 export default function PaywallLayout({
-  footer,
   onClose,
   children,
 }: PaywallLayoutProps): JSX.Element {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
+    <View style={styles.screen}>
       <View style={[styles.statusBar, { height: insets.top }]} />
       <View style={[styles.closeButton, { top: insets.top + 4 }]}>
         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
       </View>
       <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
         <PaywallHero />
-        <View style={styles.body}>{children}</View>
+        <View style={[styles.body, { paddingBottom: insets.bottom }]}>
+          {children}
+        </View>
       </ScrollView>
-      <View style={styles.footer}>{footer}</View>
     </View>
   );
 }
@@ -43,6 +40,5 @@ const styles = StyleSheet.create({
   statusBar: { backgroundColor: skyPalettes.twilight.stops[0].color },
   closeButton: { position: 'absolute', right: spacing.screen, zIndex: 1 },
   scrollContent: { flexGrow: 1 },
-  body: { gap: 20, paddingTop: 8, paddingHorizontal: HORIZONTAL_PADDING },
-  footer: { paddingHorizontal: HORIZONTAL_PADDING, paddingTop: spacing.gap },
+  body: { gap: spacing.gap, paddingTop: 8, paddingHorizontal: 20 },
 });

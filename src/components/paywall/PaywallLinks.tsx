@@ -23,7 +23,7 @@ export default function PaywallLinks({
 }: PaywallLinksProps): JSX.Element {
   const { t } = useTranslation();
   return (
-    <View style={styles.container}>
+    <View>
       <AppText variant="caption" color="textCaption" align="center">
         {t('paywall.renewal')}
       </AppText>
@@ -56,12 +56,12 @@ export default function PaywallLinks({
 }
 
 const styles = StyleSheet.create({
-  container: { marginTop: 10 },
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-around',
     columnGap: 8,
+    marginHorizontal: -12,
   },
   link: {
     minWidth: sizes.touchTarget,

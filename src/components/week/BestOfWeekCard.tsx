@@ -16,8 +16,8 @@ import IconText from '../common/IconText';
 import PremiumCard from '../common/PremiumCard';
 import ScoreRing from '../common/ScoreRing';
 import Touchable from '../common/Touchable';
+import { useIsCompactLayout } from '../common/useIsCompactLayout';
 import WindowNotes from '../common/WindowNotes';
-import { useIsCompactLayout } from './useIsCompactLayout';
 
 interface BestOfWeekCardProps {
   bestOfWeek: BestOfWeek;
@@ -65,8 +65,7 @@ export default function BestOfWeekCard({
             </AppText>
             <AppText
               variant={isCompact ? 'subtitle' : 'title'}
-              numberOfLines={1}
-              adjustsFontSizeToFit
+              android_hyphenationFrequency="normal"
             >
               {title}
             </AppText>

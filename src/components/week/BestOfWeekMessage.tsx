@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/layout';
 import AppText from '../common/AppText';
 import PremiumCard from '../common/PremiumCard';
-import { useIsCompactLayout } from './useIsCompactLayout';
+import { useIsCompactLayout } from '../common/useIsCompactLayout';
 
 interface BestOfWeekMessageProps {
   title: string;

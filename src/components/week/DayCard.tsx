@@ -1,16 +1,16 @@
 import type { JSX, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatDate } from '../../domain/format/formatDate';
 import { formatDayName } from '../../domain/week/formatWeek';
-import { MAX_FONT_SCALE } from '../../theme/typography';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Touchable from '../common/Touchable';
+import { useScaledWidth } from './useScaledWidth';
 
 export const DAY_RING_SIZE = 52;
 
-const COLUMN_WIDTH = 54;
+const DATE_COLUMN_WIDTH = 54;
 
 export interface DayCardBaseProps {
   date: string;
@@ -26,12 +26,6 @@ interface DayCardProps extends DayCardBaseProps {
   children: ReactNode;
 }
 
-/** Returns the width that aligns a text column across the cards at the current font scale. */
-export function useDayColumnWidth(): number {
-  const { fontScale } = useWindowDimensions();
-  return COLUMN_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
-}
-
 /** The pressable card and the date column that each state of a day shares. */
 export default function DayCard({
   date,
@@ -43,7 +37,7 @@ export default function DayCard({
   children,
 }: DayCardProps): JSX.Element {
   const { t } = useTranslation();
-  const minWidth = useDayColumnWidth();
+  const minWidth = useScaledWidth(DATE_COLUMN_WIDTH);
   const dayMonth = formatDate(t, date, 'dayMonth');
   return (
     <Touchable

@@ -1,21 +1,25 @@
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatScoreLabel } from '../../domain/format/formatScore';
+import { hasUnsafeWindow } from '../../domain/week/hasUnsafeWindow';
 import { colors } from '../../theme/colors';
 import { getScoreColorName } from '../../theme/scoreColor';
 import { getScoreFill } from '../../theme/scoreFill';
 import { fonts } from '../../theme/typography';
+import type { DayScore } from '../../types/score';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
 import { CELL_HEIGHT, CELL_RADIUS, MAX_CELL_FONT_SCALE } from './compareLayout';
 
+const MARK_SIZE = 11;
+
 interface ScoreCellProps {
   /** Names the cell's row and column for a screen reader. */
   name: string;
-  /** Null when the date needs weather data. */
-  score: number | null;
+  /** Undefined when the date needs weather data. */
+  dayScore: DayScore | undefined;
   isHighest: boolean;
   onPress: () => void;
 }
@@ -29,22 +33,42 @@ function getBackgroundColor(score: number | null, isHighest: boolean): string {
 
 export default function ScoreCell({
   name,
-  score,
+  dayScore,
   isHighest,
   onPress,
 }: ScoreCellProps): JSX.Element {
   const { t } = useTranslation();
-  const label = `${name}, ${formatScoreLabel(t, score)}`;
+  const score = dayScore?.score ?? null;
+  const isUnsafe = dayScore !== undefined && hasUnsafeWindow(dayScore);
+  const labelParts = [
+    name,
+    formatScoreLabel(t, score),
+    isHighest && t('week.compare.highest'),
+    isUnsafe && t('week.compare.unsafe'),
+  ];
   return (
     <Touchable
-      aria-label={isHighest ? `${label}, ${t('week.compare.highest')}` : label}
+      aria-label={labelParts.filter(Boolean).join(', ')}
       onPress={onPress}
       style={[
         styles.cell,
         { backgroundColor: getBackgroundColor(score, isHighest) },
       ]}
     >
-      {isHighest && <Icon name="star" size={11} color="background" />}
+      {(isHighest || isUnsafe) && (
+        <View style={styles.marks}>
+          {isHighest && (
+            <Icon name="star" size={MARK_SIZE} color="background" />
+          )}
+          {isUnsafe && (
+            <Icon
+              name="alert"
+              size={MARK_SIZE}
+              color={isHighest ? 'background' : 'error'}
+            />
+          )}
+        </View>
+      )}
       <AppText
         variant="headline"
         color={isHighest ? 'background' : 'text'}
@@ -58,13 +82,12 @@ export default function ScoreCell({
 }
 
 const styles = StyleSheet.create({
-  // Aligning to the bottom keeps the scores of a row on one baseline, with or without a star.
   cell: {
     height: CELL_HEIGHT,
     alignItems: 'center',
-    justifyContent: 'flex-end',
-    paddingBottom: 10,
+    justifyContent: 'center',
     borderRadius: CELL_RADIUS,
   },
-  score: { marginTop: -3, fontFamily: fonts.condensed },
+  marks: { position: 'absolute', top: 2, flexDirection: 'row' },
+  score: { fontFamily: fonts.condensed },
 });

@@ -32,11 +32,10 @@ export default function ScoreRow({
     if (!accessibleDates.includes(date)) {
       return null;
     }
-    const dayScore = dayScores.find(candidate => candidate.date === date);
     return (
       <ScoreCell
         name={`${name}, ${formatDate(t, date, 'weekday')}`}
-        score={dayScore?.score ?? null}
+        dayScore={dayScores.find(dayScore => dayScore.date === date)}
         isHighest={date === topDate}
         onPress={() => onPressDate(date)}
       />

@@ -2,7 +2,6 @@ import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatNumber } from '../../domain/format/formatNumber';
-import { isWindowSafe } from '../../domain/scoring/hazards';
 import {
   formatDaySummary,
   listHazardNotes,
@@ -15,13 +14,12 @@ import AppText from '../common/AppText';
 import IconText from '../common/IconText';
 import ScoreRing from '../common/ScoreRing';
 import SpeciesPortrait from '../common/SpeciesPortrait';
+import { useIsCompactLayout } from '../common/useIsCompactLayout';
 import WeatherIcon from '../common/WeatherIcon';
-import DayCard, {
-  DAY_RING_SIZE,
-  useDayColumnWidth,
-  type DayCardBaseProps,
-} from './DayCard';
-import { useIsCompactLayout } from './useIsCompactLayout';
+import DayCard, { DAY_RING_SIZE, type DayCardBaseProps } from './DayCard';
+import { useScaledWidth } from './useScaledWidth';
+
+const WEATHER_COLUMN_WIDTH = 62;
 
 interface ScoredDayCardProps extends DayCardBaseProps {
   dayForecast: DayForecast;
@@ -35,27 +33,28 @@ export default function ScoredDayCard({
 }: ScoredDayCardProps): JSX.Element {
   const { t } = useTranslation();
   const isCompact = useIsCompactLayout();
-  const minWidth = useDayColumnWidth();
-  const { scores } = dayForecast;
+  const minWidth = useScaledWidth(WEATHER_COLUMN_WIDTH);
+  const { astro, scores } = dayForecast;
   const { condition, maxTempC, minTempC } = summarizeWeather(dayForecast);
   const speciesId = findTopSpecies(dayForecast);
   const speciesScore = scores[speciesId].score;
+  const isPolarNight = astro.missingSunEventReasons.horizon === 'staysBelow';
   return (
     <DayCard
       {...baseProps}
       description={formatDaySummary(t, dayForecast)}
       isHighlighted={isBestOfWeek}
-      footer={listHazardNotes(t, scores.general).map(({ window, text }) => (
+      footer={listHazardNotes(t, scores.general).map(({ text, isSafe }) => (
         <IconText
-          key={window.kind}
+          key={text}
           icon="alert-outline"
           text={text}
-          color={isWindowSafe(window) ? 'scoreFair' : 'error'}
+          color={isSafe ? 'scoreFair' : 'error'}
         />
       ))}
     >
       <View style={[styles.weather, { minWidth }]}>
-        <WeatherIcon condition={condition} />
+        <WeatherIcon condition={condition} isNight={isPolarNight} />
         <AppText variant="caption" color="textCaption">
           {`${formatNumber(t, maxTempC)}° / ${formatNumber(t, minTempC)}°`}
         </AppText>

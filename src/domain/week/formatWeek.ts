@@ -1,4 +1,4 @@
-import type { DayForecast, DayScore, SitWindow } from '../../types/score';
+import type { DayForecast, DayScore } from '../../types/score';
 import type { Translate } from '../../types/translate';
 import { addDays } from '../../utils/calendar';
 import { WEEK_DAY_COUNT } from '../access';
@@ -6,13 +6,14 @@ import { formatDate } from '../format/formatDate';
 import { formatNumber } from '../format/formatNumber';
 import { formatScoreLabel } from '../format/formatScore';
 import { formatHazards } from '../format/formatWindow';
+import { isWindowSafe } from '../scoring/hazards';
 import type { BestOfWeek } from './bestOfWeek';
 import { findTopSpecies } from './highestScore';
 import { summarizeWeather } from './summarizeWeather';
 
 interface HazardNote {
-  window: SitWindow;
   text: string;
+  isSafe: boolean;
 }
 
 /** Returns "9–15 Oct", or "28 Oct – 3 Nov" for a week that passes the end of a month. */
@@ -52,17 +53,24 @@ export function formatBestOfWeekTitle(
       });
 }
 
-/** Returns a note such as "Evening sit: Thunderstorm" for each window that has a hazard. */
+/** Returns a note such as "Evening sit: Thunderstorm" per window, or one note for equal hazards. */
 export function listHazardNotes(
   t: Translate,
   { morningWindow, eveningWindow }: DayScore,
 ): HazardNote[] {
-  return [morningWindow, eveningWindow].flatMap(window => {
+  const entries = [morningWindow, eveningWindow].flatMap(window => {
     const hazards = window && formatHazards(t, window);
-    return hazards
-      ? [{ window, text: `${t(`sit.title.${window.kind}`)}: ${hazards}` }]
-      : [];
+    return hazards ? [{ window, hazards }] : [];
   });
+  const [first, second] = entries;
+  if (first && first.hazards === second?.hazards) {
+    const text = `${t('week.day.bothSits')}: ${first.hazards}`;
+    return [{ text, isSafe: isWindowSafe(first.window) }];
+  }
+  return entries.map(({ window, hazards }) => ({
+    text: `${t(`sit.title.${window.kind}`)}: ${hazards}`,
+    isSafe: isWindowSafe(window),
+  }));
 }
 
 /** Returns the screen-reader text of a day's score, weather, top species and hazards. */

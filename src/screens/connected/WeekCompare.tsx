@@ -14,9 +14,15 @@ export default memo(function WeekCompare(): JSX.Element {
       <View aria-hidden style={styles.legend}>
         <IconText
           icon="star"
-          text={t('week.compare.legend')}
+          text={t('week.compare.highest')}
           color="textCaption"
           iconColor="scoreGood"
+        />
+        <IconText
+          icon="alert"
+          text={t('week.compare.unsafe')}
+          color="textCaption"
+          iconColor="error"
         />
       </View>
     </>
@@ -24,5 +30,10 @@ export default memo(function WeekCompare(): JSX.Element {
 });
 
 const styles = StyleSheet.create({
-  legend: { alignItems: 'center' },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: 16,
+  },
 });

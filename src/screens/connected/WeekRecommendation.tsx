@@ -28,7 +28,7 @@ export default function WeekRecommendation(): JSX.Element {
   const bestOfWeek = useAppSelector(selectBestOfWeek, shallowEqual);
   const isWeekIncomplete = dayForecasts.length < WEEK_DAY_COUNT;
 
-  if (isWeekIncomplete && isLoading) {
+  if (isWeekIncomplete && isLoading && !error) {
     return (
       <SkeletonBlock
         name={t('week.best.label')}
@@ -57,6 +57,7 @@ export default function WeekRecommendation(): JSX.Element {
         <Button
           label={t('common.retry')}
           icon="refresh"
+          isBusy={isLoading}
           onPress={retryRequest}
         />
       </BestOfWeekMessage>

@@ -17,9 +17,12 @@ export function applyEntitlement(
 
 /** An unreachable store keeps the last entitlement, even past `expiresAt`. */
 export function checkEntitlement(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { billing }) => {
+  return async (dispatch, getState, { billing }) => {
+    const wasPremium = getState().entitlement.premium;
     const entitlement = await billing.getEntitlement().catch(() => null);
-    if (entitlement) {
+    // A purchase or an expiry during the request is newer than its response.
+    const isOutdated = getState().entitlement.premium !== wasPremium;
+    if (entitlement && !isOutdated) {
       await dispatch(applyEntitlement(entitlement));
     }
   };

@@ -7,7 +7,10 @@ export const week: Texts['week'] = {
   best: {
     label: 'Ansitz der Woche',
     today: { morning: 'Heute Morgen', evening: 'Heute Abend' },
-    weekday: { morning: '{{weekday}}morgen', evening: '{{weekday}}abend' },
+    weekday: {
+      morning: '{{weekday}}\u00ADmorgen',
+      evening: '{{weekday}}\u00ADabend',
+    },
     incomplete: 'Unter den Tagen mit Wetterdaten',
   },
   noWindow: {
@@ -15,16 +18,17 @@ export const week: Texts['week'] = {
     weather:
       'Gewitter, starke Böen oder schlechte Bedingungen sprechen gegen jeden Morgen und Abend. Schau wieder rein, wenn sich die Vorhersage ändert.',
     polar:
-      'Ohne Sonnenauf- und -untergang gibt es keinen Morgen- oder Abendansitz. Öffne einen Tag, um seine besten Stunden zu finden.',
+      'Ohne Sonnenaufgang und Sonnenuntergang gibt es keinen Morgen- oder Abendansitz. Öffne einen Tag, um seine besten Stunden zu finden.',
   },
   day: {
+    bothSits: 'Morgens und abends',
     temperatures: 'höchstens {{max}}°, mindestens {{min}}°',
     topSpecies: 'beste Wildart {{species}} {{score}}',
   },
   compare: {
     species: 'Wildarten · {{name}}',
-    highest: 'höchster Wert der Woche',
-    legend: 'Höchster Wert der Zeile',
+    highest: 'Höchstwert der Woche',
+    unsafe: 'Gewitter oder starke Böen',
     asOf: 'Stand {{time}}',
     addLocation: 'Revier hinzufügen',
   },

@@ -16,13 +16,14 @@ export const week = {
       'Without sunrise and sunset there is no morning or evening sit. Open a day to find its best hours.',
   },
   day: {
+    bothSits: 'Morning and evening',
     temperatures: 'high {{max}}°, low {{min}}°',
     topSpecies: 'top species {{species}} {{score}}',
   },
   compare: {
     species: 'Species at {{name}}',
-    highest: 'highest of the week',
-    legend: 'Highest score in its row',
+    highest: 'Highest of the week',
+    unsafe: 'Thunderstorm or strong gusts',
     asOf: 'as of {{time}}',
     addLocation: 'Add a ground to compare',
   },
