@@ -15,14 +15,17 @@ import WeekDays from './connected/WeekDays';
 
 const VIEWS = ['days', 'compare'] as const;
 
+type WeekView = (typeof VIEWS)[number];
+
 export default function WeekScreen(): JSX.Element {
   const { t } = useTranslation();
   const refreshControl = useRefreshControl();
   const { isPremium } = useAppSelector(selectAccess);
   const today = useAppSelector(selectToday);
-  const [view, setView] = useState<(typeof VIEWS)[number]>('days');
-  // The control responds to a press first, and the new view renders in time slices.
-  const deferredView = useDeferredValue(view);
+  const [view, setView] = useState<WeekView>('days');
+  // The tab bar and the control respond to a press first, and the view renders in time slices.
+  const deferredView = useDeferredValue<WeekView | null>(view, null);
+  const visibleView = isPremium ? deferredView : 'days';
   const subtitle = `${t('common.screen.week')} · ${formatWeekRange(t, today)}`;
   return (
     <ScreenLayout
@@ -43,8 +46,9 @@ export default function WeekScreen(): JSX.Element {
         />
       )}
       <StaleForecastNotice />
-      {isPremium && deferredView === 'compare' ? <WeekCompare /> : <WeekDays />}
-      <ScoreFooter />
+      {visibleView === 'days' && <WeekDays />}
+      {visibleView === 'compare' && <WeekCompare />}
+      {visibleView && <ScoreFooter />}
     </ScreenLayout>
   );
 }

@@ -1,53 +1,35 @@
 import type { JSX } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { DayForecast } from '../../types/score';
-import { SPECIES_IDS, type SpeciesId } from '../../types/species';
+import { useIncrementalCount } from '../../hooks/useIncrementalCount';
+import { SPECIES_IDS } from '../../types/species';
 import Card from '../common/Card';
-import SpeciesPortrait from '../common/SpeciesPortrait';
-import { CELL_GAP } from './compareLayout';
-import ScoreRow from './ScoreRow';
+import { CELL_GAP, CELL_HEIGHT, PORTRAIT_SIZE } from './compareLayout';
+import SpeciesScoreRow, { type SpeciesScoreRowProps } from './SpeciesScoreRow';
 import WeekdayRow from './WeekdayRow';
 
-const PORTRAIT_SIZE = 38;
+const INITIAL_ROW_COUNT = 1;
 
-interface SpeciesGridProps {
-  dates: readonly string[];
-  dayForecasts: readonly DayForecast[];
-  onPressCell: (speciesId: SpeciesId, date: string) => void;
-}
+type SpeciesGridProps = Omit<SpeciesScoreRowProps, 'speciesId'>;
 
-export default function SpeciesGrid({
-  dates,
-  dayForecasts,
-  onPressCell,
-}: SpeciesGridProps): JSX.Element {
-  const { t } = useTranslation();
+/** Mounts its rows one at a time, into a height that is reserved for all of them. */
+export default function SpeciesGrid(props: SpeciesGridProps): JSX.Element {
+  const rowCount = useIncrementalCount(INITIAL_ROW_COUNT, SPECIES_IDS.length);
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <WeekdayRow dates={dates} />
+        <WeekdayRow dates={props.dates} />
       </View>
-      {SPECIES_IDS.map(speciesId => (
-        <View key={speciesId} style={styles.row}>
-          <SpeciesPortrait speciesId={speciesId} size={PORTRAIT_SIZE} />
-          <View style={styles.scores}>
-            <ScoreRow
-              name={t(`species.name.${speciesId}`)}
-              dates={dates}
-              dayScores={dayForecasts.map(({ scores }) => scores[speciesId])}
-              onPressDate={date => onPressCell(speciesId, date)}
-            />
-          </View>
-        </View>
-      ))}
+      <View style={styles.rows}>
+        {SPECIES_IDS.slice(0, rowCount).map(speciesId => (
+          <SpeciesScoreRow key={speciesId} speciesId={speciesId} {...props} />
+        ))}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: CELL_GAP, padding: 12, paddingLeft: 8 },
+  card: { padding: 12, paddingLeft: 8 },
   header: { marginLeft: PORTRAIT_SIZE + CELL_GAP, marginBottom: 2 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: CELL_GAP },
-  scores: { flex: 1 },
+  rows: { height: SPECIES_IDS.length * (CELL_GAP + CELL_HEIGHT) },
 });
