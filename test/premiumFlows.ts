@@ -1,0 +1,35 @@
+import { screen } from '@testing-library/react-native';
+import { buildSubscription } from '../dev/fakes/createFakeBilling';
+import type {
+  FakeDevice,
+  FakeSubscription,
+} from '../dev/fakes/createFakeDevice';
+import { performAction, pressControl } from './renderApp';
+
+export const BUY_YEARLY = 'Buy for €19.99 a year';
+export const TODAY_SUBTITLE = 'Today · Sat 9 Oct';
+
+export function queryPaywall() {
+  return screen.queryByText('Plan the whole week');
+}
+
+/** Returns the labels of Week's day cards whose text after the date starts with `description`. */
+export function listDayCardLabels(description: string): string[] {
+  return screen
+    .queryAllByLabelText(new RegExp(`^\\w+day, \\d+ \\w+, ${description}`))
+    .map(card => card.props.accessibilityLabel);
+}
+
+export async function openLocations(): Promise<void> {
+  await pressControl('Settings');
+  await pressControl(/^Hunting grounds/);
+}
+
+/** Changes the subscription in the store, which tells the running app. */
+export function setSubscriptionStatus(
+  device: FakeDevice,
+  status: FakeSubscription['status'],
+): Promise<void> {
+  const subscription = buildSubscription(status, device.getNow());
+  return performAction(() => device.updateState({ subscription }));
+}
