@@ -1,6 +1,10 @@
 import { MAX_LOCATION_COUNT } from '../../../src/domain/locations/limits';
+import { waitForDelay } from '../../fakes/waitForDelay';
 import { ELBE, HARZ, LONGEST_NAME, SOLLING } from '../../sampleData';
 import type { ScenarioContext, Scenarios } from './types';
+
+/** The sheet's close button learns of a change in the form two renders later. */
+const RENDER_DELAY_MS = 300;
 
 const locations = [SOLLING, HARZ, { ...ELBE, name: LONGEST_NAME }];
 const PREMIUM_SETUP = { isPremium: true, locations };
@@ -91,7 +95,7 @@ export const scenarios: Scenarios = {
   },
   'editor-pasted': {
     setup: PREMIUM_SETUP,
-    runSteps: context => enterQuery(context, '54°30′N 13°27′E'),
+    runSteps: context => enterQuery(context, "54°28'N 13°22'E"),
   },
   'editor-unsupported': {
     setup: PREMIUM_SETUP,
@@ -125,6 +129,7 @@ export const scenarios: Scenarios = {
     async runSteps(context) {
       await openEditor(context);
       await context.typeText(context.t('locations.editor.name'), LONGEST_NAME);
+      await waitForDelay(RENDER_DELAY_MS);
       await context.pressControl(context.t('common.close'));
     },
   },

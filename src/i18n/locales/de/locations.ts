@@ -88,9 +88,9 @@ export const locations: Texts['locations'] = {
       seconds: 'Sekunden reichen von 0 bis unter 60, nicht bis {{value}}.',
     },
     unsupported: {
-      pair: 'Nutze Gradangaben wie {{example}} oder 51°46′N 9°34′O oder einen vollständigen Kartenlink. UTM und Kurzlinks sind nicht lesbar.',
-      lat: 'Gib einen Breitengrad wie {{example}} oder 51°46′N ein.',
-      lon: 'Gib einen Längengrad wie {{example}} oder 9°34′O ein.',
+      pair: 'Nutze Gradangaben wie {{example}} oder 51°46’N 9°34’O oder einen vollständigen Kartenlink. UTM und Kurzlinks sind nicht lesbar.',
+      lat: 'Gib einen Breitengrad wie {{example}} oder 51°46’N ein.',
+      lon: 'Gib einen Längengrad wie {{example}} oder 9°34’O ein.',
     },
     name: {
       empty: 'Gib einen Namen ein.',
