@@ -9,9 +9,14 @@ import { getScenario, SCENARIO_NAMES } from './scenarios/registry';
 import { runScenarioSteps } from './scenarios/runScenarioSteps';
 import { showSystemBars } from './showSystemBars';
 
-// BottomSheetTextInput calls this function, which react-native-web lacks.
+// BottomSheetTextInput calls these two functions, which react-native-web lacks.
 Object.assign(TextInput.State, {
-  currentlyFocusedInput: () => document.activeElement,
+  currentlyFocusedInput: () => document.querySelector('input:focus'),
+});
+Object.assign(HTMLInputElement.prototype, {
+  getNativeScrollRef(this: HTMLInputElement): HTMLInputElement {
+    return this;
+  },
 });
 
 /** Starts the app on the saved device state, or on `?scenario=NAME` with an optional `&language=CODE`. */

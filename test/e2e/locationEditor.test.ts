@@ -41,7 +41,7 @@ async function pinchMapOpen(page: Page): Promise<void> {
 test('searches a town, drags the map and saves', async () => {
   const page = await openScenarioPage('editor-new');
   await page.getByLabel('Search a town').pressSequentially('winterberg');
-  await page.getByRole('button', { name: /^Winterberg Nordrhein/ }).click();
+  await page.getByRole('button', { name: /^Winterberg, Nordrhein/ }).click();
   await page.getByText('In Winterberg').waitFor();
   await dragMap(page, 40);
   await page.getByText(/km N of Winterberg/).waitFor();

@@ -107,7 +107,7 @@ function changeField(
   text: string,
 ): LocationDraft {
   // A pasted pair fills both fields. A typed `51 4` must not, because it can become `51 46 N`.
-  const isPasted = Math.abs(text.length - draft.fields[axis].length) > 1;
+  const isPasted = text.length > draft.fields[axis].length + 1;
   const pair = parseCoordinates(text);
   if (isPasted && !('error' in pair)) {
     return choosePosition(context, draft, pair);

@@ -16,6 +16,9 @@ import { placeTiles } from './placeTiles';
 
 /** The canvas extends beyond each edge by this share of the map, which a drag reveals. */
 const CANVAS_MARGIN_RATIO = 0.5;
+/** The minimum population of a town per degree of `spanDeg`, in the order of trial. */
+const POPULATION_THRESHOLDS_PER_DEGREE = [8000, 2000, 400, 0];
+const MIN_CANVAS_TOWN_COUNT = 180;
 const MAX_LABEL_CANDIDATE_COUNT = 120;
 const MAX_BUILT_UP_AREA_COUNT = 400;
 const INHABITANTS_PER_KM2 = 2500;
@@ -84,9 +87,9 @@ function findCanvasTowns(data: MapData, camera: Camera, size: Size): Town[] {
     lonRadiusDeg: (camera.spanDeg * canvas.width) / size.width / 2,
   };
   let towns: Town[] = [];
-  for (const inhabitantsPerDegree of [8000, 2000, 400, 0]) {
+  for (const inhabitantsPerDegree of POPULATION_THRESHOLDS_PER_DEGREE) {
     towns = findTownsInArea(data, area, inhabitantsPerDegree * camera.spanDeg);
-    if (towns.length >= MAX_LABEL_CANDIDATE_COUNT * 1.5) {
+    if (towns.length >= MIN_CANVAS_TOWN_COUNT) {
       break;
     }
   }

@@ -54,6 +54,17 @@ describe('choosing a position', () => {
     expect(screen.getByText('8 km SW of Heinade')).toBeOnTheScreen();
   });
 
+  test('draws the towns around the pin', async () => {
+    await openEditor();
+    await typeText(SEARCH_LABEL, '51.77, 9.58');
+    fireEvent(screen.getByLabelText(/^Map with a pin/), 'layout', {
+      nativeEvent: { layout: { x: 0, y: 0, width: 358, height: 384 } },
+    });
+    expect(
+      screen.root.findAllByProps({ content: 'Holzminden' }),
+    ).not.toHaveLength(0);
+  });
+
   test('fills the fields with the position of the device', async () => {
     await openEditor({ position: { lat: 48.1, lon: 11.2 } });
     await pressControl('Move the pin to my position');

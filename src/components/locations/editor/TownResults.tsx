@@ -35,13 +35,20 @@ export default function TownResults({
   }
   return (
     <ListCard>
-      {towns.map((town, index) => (
-        <Touchable key={index} onPress={() => onSelect(town)}>
-          <ListRow title={town.name} subtitle={formatSubtitle(town)}>
-            <Icon name="map-marker-outline" size={22} />
-          </ListRow>
-        </Touchable>
-      ))}
+      {towns.map((town, index) => {
+        const subtitle = formatSubtitle(town);
+        return (
+          <Touchable
+            key={index}
+            aria-label={`${town.name}, ${subtitle}`}
+            onPress={() => onSelect(town)}
+          >
+            <ListRow title={town.name} subtitle={subtitle}>
+              <Icon name="map-marker-outline" size={22} />
+            </ListRow>
+          </Touchable>
+        );
+      })}
     </ListCard>
   );
 }

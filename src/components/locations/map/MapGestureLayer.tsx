@@ -7,6 +7,7 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { getCanvasBounds } from '../../../domain/map/buildViewport';
 import {
   MAX_SPAN_DEG,
   MIN_SPAN_DEG,
@@ -37,6 +38,7 @@ export default function MapGestureLayer({
 }: MapGestureLayerProps): JSX.Element {
   const translation = useSharedValue<Point>({ x: 0, y: 0 });
   const scale = useSharedValue(1);
+  const { x: left, y: top, width, height } = getCanvasBounds(size);
   const minScale = camera.spanDeg / MAX_SPAN_DEG;
   const maxScale = camera.spanDeg / MIN_SPAN_DEG;
 
@@ -78,13 +80,11 @@ export default function MapGestureLayer({
 
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pan, pinch)}>
-      <View style={[StyleSheet.absoluteFill, styles.layer]}>
-        <Animated.View style={transformStyle}>{children}</Animated.View>
+      <View collapsable={false} style={StyleSheet.absoluteFill}>
+        <Animated.View style={[{ left, top, width, height }, transformStyle]}>
+          {children}
+        </Animated.View>
       </View>
     </GestureDetector>
   );
 }
-
-const styles = StyleSheet.create({
-  layer: { alignItems: 'center', justifyContent: 'center' },
-});
