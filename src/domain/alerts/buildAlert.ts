@@ -2,9 +2,10 @@ import type { Alert, SentAlert } from '../../types/alert';
 import type { DayScore } from '../../types/score';
 import type { Translate } from '../../types/translate';
 import { formatIsoDateTime } from '../../utils/calendar';
-import { getDateRange, getUtcOffsetMinutes } from '../../utils/timeZone';
+import { getDateRange } from '../../utils/timeZone';
 import { formatDate } from '../format/formatDate';
-import { formatTimeRange, formatTimeZone } from '../format/formatTime';
+import { formatForeignTimeZone } from '../format/formatForeignTimeZone';
+import { formatTimeRange } from '../format/formatTime';
 import { formatHazards, formatLegalNightNote } from '../format/formatWindow';
 import { MIN_GOOD_SCORE } from '../scoreBand';
 import { getAlertId } from './alertId';
@@ -24,19 +25,19 @@ function formatTitle(
     : `${outlook}: ${t(`species.name.${speciesId}`)} ${score}`;
 }
 
-/** Names the location's zone when its offset differs from the device's. */
 function formatWindowTimes(
   t: Translate,
   { location: { timeZone }, window }: AlertCandidate,
   deviceTimeZone: string,
 ): string {
   const times = formatTimeRange(timeZone, window);
-  const hasDeviceOffset =
-    getUtcOffsetMinutes(timeZone, window.start) ===
-    getUtcOffsetMinutes(deviceTimeZone, window.start);
-  return hasDeviceOffset
-    ? times
-    : `${times} (${formatTimeZone(t, timeZone, window.start)})`;
+  const zoneName = formatForeignTimeZone(
+    t,
+    timeZone,
+    deviceTimeZone,
+    window.start,
+  );
+  return zoneName === null ? times : `${times} (${zoneName})`;
 }
 
 function formatBody(
