@@ -18,9 +18,9 @@ const DEADLINES_MS = {
 /** The timeout of a step that starts after its deadline, as it does after the process was suspended. */
 const MIN_STEP_TIMEOUT_MS = 1_000;
 
-/** Resolves when `task` settles or `timeoutMs` has passed. It never rejects, and does not cancel `task`. */
+/** Resolves when `runTask` settles or throws, or after `timeoutMs`. A timeout does not cancel the task. */
 function waitUntilSettled(
-  task: Promise<void>,
+  runTask: () => Promise<void>,
   timeoutMs: number,
 ): Promise<void> {
   return new Promise(resolve => {
@@ -29,7 +29,7 @@ function waitUntilSettled(
       clearTimeout(timeoutId);
       resolve();
     }
-    task.then(stopWaiting, stopWaiting);
+    Promise.resolve().then(runTask).then(stopWaiting, stopWaiting);
   });
 }
 
@@ -44,7 +44,7 @@ export function runBackgroundJob(): AppThunk<Promise<void>> {
     ): Promise<void> {
       const remainingMs = startTime + deadlineMs - clock.getNow();
       const timeoutMs = Math.max(remainingMs, MIN_STEP_TIMEOUT_MS);
-      return waitUntilSettled(dispatch(step), timeoutMs);
+      return waitUntilSettled(() => dispatch(step), timeoutMs);
     }
 
     dispatch(updateClock());
