@@ -60,6 +60,15 @@ export const scenarios: Scenarios = {
       await context.pressControl(context.t('species.name.general'));
     },
   },
+  'alerts-delivered': {
+    setup: ALERTS_ON,
+    runSteps: ({ device }) => device.backgroundJobs.emit(),
+  },
+  'alerts-rating-request': {
+    setup: {
+      settings: { appOpens: 5, installedAt: '2027-10-01T08:00:00.000Z' },
+    },
+  },
   'alerts-hint': { setup: THIRD_OPEN },
   'alerts-hint-accepted': { setup: THIRD_OPEN, runSteps: acceptHint },
   'alerts-hint-refused': {

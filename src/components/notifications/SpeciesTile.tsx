@@ -1,6 +1,7 @@
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { colors } from '../../theme/colors';
 import type { ScoreId } from '../../types/species';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
@@ -33,7 +34,10 @@ export default function SpeciesTile({
       onPress={onPress}
       style={styles.tile}
     >
-      <Card isHighlighted={isSelected} style={styles.card}>
+      <Card
+        isHighlighted={isSelected}
+        style={[styles.card, isSelected && styles.selectedCard]}
+      >
         <View style={styles.portrait}>
           {scoreId === 'general' ? (
             <Icon name="gauge" size={36} />
@@ -67,6 +71,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 0,
     paddingVertical: 8,
   },
+  selectedCard: { backgroundColor: colors.surfaceRaised },
   portrait: { height: PORTRAIT_SIZE, justifyContent: 'center' },
   checkMark: { position: 'absolute', top: 6, right: 6 },
 });

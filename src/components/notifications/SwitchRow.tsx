@@ -43,6 +43,6 @@ export default function SwitchRow({
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: 6 },
+  row: { paddingVertical: 4 },
   indicator: { pointerEvents: 'none' },
 });
