@@ -23,7 +23,6 @@ export default function PermissionCard({
     >
       <Button
         variant="outline"
-        icon="open-in-new"
         label={t('alerts.permission.openSettings')}
         onPress={onOpenSystemSettings}
       />

@@ -11,7 +11,7 @@ import Touchable from '../common/Touchable';
 
 const PORTRAIT_SIZE = 44;
 /** "Schwarzwild" fits a third of a 320 pt screen up to this scale. */
-const MAX_LABEL_FONT_SCALE = 1.15;
+const MAX_LABEL_FONT_SCALE = 1.25;
 
 interface SpeciesTileProps {
   scoreId: ScoreId;
@@ -46,7 +46,7 @@ export default function SpeciesTile({
           )}
         </View>
         <AppText
-          variant="secondary"
+          variant="caption"
           color={isSelected ? 'text' : 'textSubtle'}
           align="center"
           maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
