@@ -1,4 +1,12 @@
-import type { Scenarios } from './types';
+import type { ScenarioContext, Scenarios } from './types';
+
+async function requestPosition({
+  t,
+  pressControl,
+}: ScenarioContext): Promise<void> {
+  await pressControl(t('onboarding.continue'));
+  await pressControl(t('onboarding.usePosition'));
+}
 
 export const scenarios: Scenarios = {
   'onboarding-welcome': { setup: { locations: [] } },
@@ -6,11 +14,12 @@ export const scenarios: Scenarios = {
     setup: { locations: [] },
     runSteps: ({ t, pressControl }) => pressControl(t('onboarding.continue')),
   },
+  'onboarding-position-pending': {
+    setup: { locations: [], positionMode: 'slow' },
+    runSteps: requestPosition,
+  },
   'onboarding-position-denied': {
     setup: { locations: [], position: { error: 'denied' } },
-    async runSteps({ t, pressControl }) {
-      await pressControl(t('onboarding.continue'));
-      await pressControl(t('onboarding.usePosition'));
-    },
+    runSteps: requestPosition,
   },
 };

@@ -19,6 +19,7 @@ interface OnboardingPageProps {
   children: ReactNode;
 }
 
+/** The buttons scroll with the texts, so that a small screen shows the disclaimer before them. */
 export default function OnboardingPage({
   pageNumber,
   skyState,
@@ -37,11 +38,11 @@ export default function OnboardingPage({
           <View style={styles.hero}>{hero}</View>
         </View>
         <View style={styles.texts}>{children}</View>
+        <View style={[styles.footer, { marginBottom: insets.bottom }]}>
+          <PageIndicator pageNumber={pageNumber} />
+          {buttons}
+        </View>
       </ScrollView>
-      <View style={[styles.footer, { marginBottom: insets.bottom }]}>
-        <PageIndicator pageNumber={pageNumber} />
-        {buttons}
-      </View>
     </Animated.View>
   );
 }

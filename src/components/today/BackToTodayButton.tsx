@@ -38,6 +38,6 @@ const styles = StyleSheet.create({
     borderRadius: sizes.touchTarget / 2,
     borderWidth: 1,
     borderColor: colors.accent,
-    backgroundColor: colors.shade,
+    backgroundColor: colors.nightShade,
   },
 });

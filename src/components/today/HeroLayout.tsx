@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 14,
+    marginTop: 2,
     marginBottom: HORIZON_HEIGHT,
     paddingHorizontal: spacing.screen,
   },

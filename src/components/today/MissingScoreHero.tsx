@@ -1,6 +1,7 @@
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { MAX_HERO_TITLE_SCALE } from '../../theme/today';
 import AppText from '../common/AppText';
 import HeroLayout from './HeroLayout';
 
@@ -8,7 +9,12 @@ export default function MissingScoreHero(): JSX.Element {
   const { t } = useTranslation();
   return (
     <HeroLayout score={null}>
-      <AppText role="heading" variant="subtitle" style={styles.title}>
+      <AppText
+        role="heading"
+        variant="subtitle"
+        maxFontSizeMultiplier={MAX_HERO_TITLE_SCALE}
+        style={styles.title}
+      >
         {t('weather.needsDataTitle')}
       </AppText>
       <AppText variant="secondary" style={styles.message}>

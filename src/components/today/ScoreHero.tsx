@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatScoreLabel } from '../../domain/format/formatScore';
 import { getDayRank } from '../../domain/scoring/dayRank';
-import { SKY_SHADE_COLOR } from '../../theme/today';
+import { MAX_HERO_TITLE_SCALE, SKY_SHADE_COLOR } from '../../theme/today';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
@@ -34,7 +34,12 @@ export default function ScoreHero({
     >
       <HeroLayout score={score}>
         {hasHazard && <Icon name="alert" color="error" />}
-        <AppText variant="subtitle">{title}</AppText>
+        <AppText
+          variant="subtitle"
+          maxFontSizeMultiplier={MAX_HERO_TITLE_SCALE}
+        >
+          {title}
+        </AppText>
         <AppText variant="secondary">{statusText}</AppText>
         <View style={styles.pill}>
           <AppText variant="label">{t('today.seeWhy')}</AppText>

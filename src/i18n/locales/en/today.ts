@@ -71,7 +71,7 @@ export const today = {
     scentDrift: 'Your scent drifts {{direction}}.',
     noDirection: 'The forecast gives no clear direction.',
     gusts: 'Gusts up to {{speed}}.',
-    swirling: 'So little wind may swirl and carry your scent anywhere.',
+    swirling: 'Wind this light may swirl and carry your scent anywhere.',
     turning: 'The wind turns from {{from}} to {{to}} during the sit.',
     direction: {
       n: 'north',
