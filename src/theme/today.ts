@@ -2,4 +2,4 @@
 export const SKY_SHADE_COLOR = '#0B0F1694';
 
 /** Above this font scale, a long German word is wider than the space beside the ring. */
-export const MAX_HERO_TITLE_SCALE = 1.15;
+export const MAX_HERO_TITLE_SCALE = 1.3;

@@ -10,7 +10,7 @@ import GradientFill from './GradientFill';
 /** Quadratic residues scatter the stars without a visible pattern, the same on each render. */
 const STARS = Array.from({ length: 36 }, (_, index) => ({
   cx: `${(index * index * 37 + index * 11) % 97}%`,
-  cy: `${14 + ((index * 29) % 53)}%`,
+  cy: `${21 + ((index * 29) % 47)}%`,
   r: 0.5 + (index % 3) * 0.25,
   opacity: 0.25 + (index % 4) * 0.12,
 }));

@@ -52,6 +52,9 @@ export default function SpeciesScore({
       </Skeleton>
     );
   }
+  if (isCompact) {
+    return <Icon name="cloud-off-outline" size={20} color="textCaption" />;
+  }
   return (
     <AppText
       variant="caption"

@@ -17,6 +17,9 @@ import AppText from '../common/AppText';
 import WeatherIcon from '../common/WeatherIcon';
 import WindArrow from './WindArrow';
 
+/** Six times fit side by side on a 320 pt screen up to this font scale. */
+const MAX_TIME_SCALE = 1.15;
+
 interface WindHourProps {
   hour: HourlyWeather;
   isInWindow: boolean;
@@ -49,8 +52,7 @@ export default function WindHour({
       <AppText
         variant="caption"
         color={isInWindow ? 'accent' : 'textCaption'}
-        numberOfLines={1}
-        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_TIME_SCALE}
       >
         {time}
       </AppText>
