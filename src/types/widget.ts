@@ -29,7 +29,7 @@ export interface WidgetDay {
   lines: WidgetLine[];
 }
 
-export interface WidgetMessage {
+interface WidgetMessage {
   icon: WidgetIcon;
   title: string;
   body: string;

@@ -1,5 +1,8 @@
+import { render, screen } from '@testing-library/react-native';
 import HapticFeedback from 'react-native-haptic-feedback';
 import { requestReview } from 'react-native-store-review';
+import { advanceTimers } from '../../../test/renderApp';
+import { registerApp } from '../../registerApp';
 import { createPhoneServices } from '../createPhoneServices';
 
 jest.mock('@notifee/react-native', () =>
@@ -14,7 +17,10 @@ jest.mock('react-native-localize', () =>
 jest.mock('react-native-permissions', () =>
   jest.requireActual('react-native-permissions/mock'),
 );
-jest.mock('react-native-background-fetch', () => ({}));
+jest.mock('react-native-background-fetch', () => ({
+  configure: jest.fn(async () => 2),
+  registerHeadlessTask: jest.fn(),
+}));
 jest.mock('react-native-geolocation-service', () => ({}));
 jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
 jest.mock('react-native-store-review', () => ({ requestReview: jest.fn() }));
@@ -40,4 +46,14 @@ test('haptics triggers the selection feedback', () => {
   createPhoneServices().haptics.triggerSelection();
 
   expect(HapticFeedback.trigger).toHaveBeenCalledWith('selection');
+});
+
+test('the app starts with onboarding on the phone services', async () => {
+  jest.useFakeTimers();
+  const Root = registerApp(createPhoneServices());
+
+  render(<Root />);
+  await advanceTimers();
+
+  expect(screen.getByText(/chance of success/)).toBeOnTheScreen();
 });
