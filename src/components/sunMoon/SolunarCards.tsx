@@ -38,7 +38,7 @@ export default function SolunarCards({
             <View key={period.start}>
               <EventTime
                 time={formatTimeRange(timeZone, period)}
-                note={formatPeriodNote(t, period, day.range)}
+                note={formatPeriodNote(t, timeZone, period, day.range)}
               />
             </View>
           ))}

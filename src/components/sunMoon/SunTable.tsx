@@ -118,7 +118,7 @@ const styles = StyleSheet.create({
   cells: {
     minWidth: '42%',
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'baseline',
     gap: 12,
   },
   cell: { flexGrow: 1, minWidth: 54 },

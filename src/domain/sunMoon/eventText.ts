@@ -1,6 +1,7 @@
 import type { TimeRange } from '../../types/time';
 import type { Translate } from '../../types/translate';
 import { MS_PER_MINUTE } from '../../utils/calendar';
+import { getUtcOffsetMinutes } from '../../utils/timeZone';
 import { formatClockTime } from '../format/formatTime';
 
 /** A time, a time with a note on its date, or only a note that says why the event is missing. */
@@ -42,12 +43,19 @@ export function formatEventLabel(
   return `${name}: ${[time, note].filter(Boolean).join(' ')}`;
 }
 
-/** Returns undefined for a solunar `period` that lies within `dateRange`. */
+/** Returns a note for a solunar `period` that spans a clock change or reaches outside `dateRange`. */
 export function formatPeriodNote(
   t: Translate,
+  timeZone: string,
   period: TimeRange,
   dateRange: TimeRange,
 ): string | undefined {
+  if (
+    getUtcOffsetMinutes(timeZone, period.start) !==
+    getUtcOffsetMinutes(timeZone, period.end)
+  ) {
+    return t('sunMoon.solunar.clockChange');
+  }
   const adjacentDay =
     getAdjacentDay(period.start, dateRange) ??
     getAdjacentDay(period.end, dateRange);

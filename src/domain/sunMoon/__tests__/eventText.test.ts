@@ -24,5 +24,14 @@ test.each([
 ])('gives a major period around %s the note %j', (time, expectedNote) => {
   const period = createSolunarRange('major', Date.parse(`2027-06-21T${time}Z`));
 
-  expect(formatPeriodNote(t, period, DATE_RANGE)).toBe(expectedNote);
+  expect(formatPeriodNote(t, 'UTC', period, DATE_RANGE)).toBe(expectedNote);
+});
+
+test('notes a clock change within a period', () => {
+  const timeZone = 'Europe/Berlin';
+  const period = createSolunarRange('major', Date.parse('2027-10-31T00:13Z'));
+
+  expect(
+    formatPeriodNote(t, timeZone, period, getDateRange(timeZone, '2027-10-31')),
+  ).toBe('with clock change');
 });

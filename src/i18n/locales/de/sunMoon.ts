@@ -85,6 +85,7 @@ export const sunMoon: Texts['sunMoon'] = {
     none: 'Keine',
     previousDay: 'ab Vortag',
     nextDay: 'bis Folgetag',
+    clockChange: 'mit Zeitumstellung',
   },
   footer:
     'Auf deinem Handy berechnet, auch ohne Empfang.\nSolunarzeiten sind kein wissenschaftlich belegtes Zeichen für Aktivität.',

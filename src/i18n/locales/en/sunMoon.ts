@@ -74,6 +74,7 @@ export const sunMoon = {
     none: 'None on this day',
     previousDay: 'starts day before',
     nextDay: 'ends next day',
+    clockChange: 'with clock change',
   },
   footer:
     'Worked out on your phone, no signal needed.\nSolunar is not a scientifically proven sign of activity.',
