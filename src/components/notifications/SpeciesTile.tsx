@@ -11,7 +11,7 @@ import Touchable from '../common/Touchable';
 
 const PORTRAIT_SIZE = 44;
 /** "Schwarzwild" fits a third of a 320 pt screen up to this scale. */
-const MAX_LABEL_FONT_SCALE = 1.25;
+const MAX_LABEL_FONT_SCALE = 1.2;
 
 interface SpeciesTileProps {
   scoreId: ScoreId;
