@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     paddingTop: 12,
-    paddingBottom: 116,
+    paddingBottom: 108,
   },
   texts: {
     flexGrow: 1,

@@ -30,8 +30,7 @@ export default memo(function DayBars({
         return (
           <Rect
             key={time}
-            x={index * step}
-            y={HEIGHT - height}
+            transform={`translate(${index * step} ${HEIGHT - height})`}
             width={(step * 2) / 3}
             height={height}
             rx={1}

@@ -5,7 +5,7 @@ import { formatClockTime } from '../../domain/format/formatTime';
 import type { AstroDay } from '../../types/astro';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
-import { useIsCompact } from './useIsCompact';
+import { useIsCompactLayout } from '../common/useIsCompactLayout';
 
 const EVENT_NAMES = ['civilDawn', 'sunrise', 'sunset', 'civilDusk'] as const;
 
@@ -20,7 +20,7 @@ export default function LightTimesCard({
   timeZone,
 }: LightTimesCardProps): JSX.Element | null {
   const { t } = useTranslation();
-  const isCompact = useIsCompact();
+  const isCompact = useIsCompactLayout();
   const events = EVENT_NAMES.flatMap(name => {
     const time = astro[name];
     return time === null ? [] : { name, time };

@@ -6,8 +6,8 @@ import type { DayScore } from '../../types/score';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import { useUiServices } from '../common/UiServicesContext';
+import { useIsCompactLayout } from '../common/useIsCompactLayout';
 import DayBars from './DayBars';
-import { useIsCompact } from './useIsCompact';
 
 interface SpeciesScoreProps {
   dayScore: DayScore | undefined;
@@ -21,7 +21,7 @@ export default function SpeciesScore({
 }: SpeciesScoreProps): JSX.Element {
   const { t } = useTranslation();
   const { Skeleton } = useUiServices();
-  const isCompact = useIsCompact();
+  const isCompact = useIsCompactLayout();
   if (dayScore) {
     return (
       <View style={styles.row}>

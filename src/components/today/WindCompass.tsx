@@ -75,8 +75,7 @@ export default function WindCompass({
         {CARDINAL_LABELS.map(({ point, x, y }) => (
           <Text
             key={point}
-            x={x}
-            y={y}
+            transform={`translate(${x} ${y})`}
             textAnchor="middle"
             fontFamily={fonts.medium}
             fontSize={12}

@@ -38,7 +38,7 @@ export default function WindowCard({
       <View style={styles.header}>
         <Icon
           name={ICONS[kind]}
-          size={18}
+          size={16}
           color={isHighlighted ? 'sun' : 'textCaption'}
         />
         <AppText
@@ -68,5 +68,5 @@ export default function WindowCard({
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: 3, padding: 12 },
   header: { minHeight: 22, flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1, marginLeft: 5, letterSpacing: 0.6 },
+  title: { flex: 1, marginLeft: 4, letterSpacing: 0.2 },
 });

@@ -1,6 +1,6 @@
 import type { JSX, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsCompact } from './useIsCompact';
+import { useIsCompactLayout } from '../common/useIsCompactLayout';
 
 interface WindowRowProps {
   morning: ReactNode;
@@ -12,7 +12,7 @@ export default function WindowRow({
   morning,
   evening,
 }: WindowRowProps): JSX.Element {
-  const hasColumns = !useIsCompact();
+  const hasColumns = !useIsCompactLayout();
   return (
     <View style={[styles.container, hasColumns && styles.row]}>
       <View style={hasColumns && styles.column}>{morning}</View>
