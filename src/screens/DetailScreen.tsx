@@ -35,9 +35,12 @@ export default function DetailScreen({
     scoreId === 'general'
       ? t('detail.generalTitle')
       : t(`species.name.${scoreId}`);
-  const subtitle = useZonedSubtitle(
-    `${location.name} · ${formatDate(t, date, 'weekdayDayMonth')}`,
+  // No-break spaces keep the date on one line after a long location name.
+  const dateText = formatDate(t, date, 'weekdayDayMonth').replaceAll(
+    ' ',
+    '\u00A0',
   );
+  const subtitle = useZonedSubtitle(`${location.name} · ${dateText}`);
 
   return (
     <ScreenLayout

@@ -70,6 +70,9 @@ export const scenarios: Scenarios = {
     settings: { nightOffsetMin: 0 },
   }),
   'detail-roe': buildScenario('roe'),
+  'detail-rain': buildScenario('roe', {
+    now: Date.parse('2027-10-24T15:48+02:00'),
+  }),
   'detail-legal-night': buildHourStepScenario('previousHour', 19),
   'detail-legal-night-start': buildHourStepScenario('nextHour', 1),
   'detail-limit': buildScenario('red', { settings: { units: 'ms' } }),
@@ -84,7 +87,7 @@ export const scenarios: Scenarios = {
   'detail-hazards': buildScenario('raccoon', {
     weatherOverrides: { weather_code: 95, wind_gusts_10m: 72 },
   }),
-  'detail-no-window': buildScenario('roe', {
+  'detail-no-window': buildScenario('badger', {
     now: Date.parse('2027-12-20T10:00+01:00'),
     weatherOverrides: {
       wind_speed_10m: 48,

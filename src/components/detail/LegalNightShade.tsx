@@ -8,10 +8,8 @@ import { CURVE_STROKE_WIDTH, PLOT_HEIGHT } from './chartLayout';
 
 /** An upper bound of the mean character width of a chart label. */
 const CHARACTER_WIDTH = 6.5;
-/** The part of the curve's stroke that lies above the plot at score 100. */
-const STROKE_OVERFLOW = CURVE_STROKE_WIDTH / 2;
 
-/** Covers the curve during legal night and draws the score 0 instead. */
+/** Shades a legal night and draws its score of 0. */
 export default function LegalNightShade({ x, width }: PlotSpan): JSX.Element {
   const { t } = useTranslation();
   const label = t('detail.chart.night');
@@ -20,9 +18,8 @@ export default function LegalNightShade({ x, width }: PlotSpan): JSX.Element {
       <Rect
         testID="legal-night-shade"
         x={x}
-        y={-STROKE_OVERFLOW}
         width={width}
-        height={PLOT_HEIGHT + STROKE_OVERFLOW}
+        height={PLOT_HEIGHT}
         fill={colors.nightShade}
       />
       <Line

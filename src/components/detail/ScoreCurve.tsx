@@ -1,5 +1,14 @@
 import { useId, type JSX } from 'react';
-import { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import {
+  ClipPath,
+  Defs,
+  G,
+  LinearGradient,
+  Path,
+  Rect,
+  Stop,
+} from 'react-native-svg';
+import type { PlotSpan } from '../../domain/chart/plotArea';
 import type { ScoreCurvePaths } from '../../domain/chart/scoreCurve';
 import { MIN_FAIR_SCORE, MIN_GOOD_SCORE } from '../../domain/scoreBand';
 import { colors } from '../../theme/colors';
@@ -23,12 +32,18 @@ const SCORE_AXIS = {
   y2: 0,
 } as const;
 
+interface ScoreCurveProps {
+  paths: ScoreCurvePaths;
+  visibleSpans: readonly PlotSpan[];
+}
+
 export default function ScoreCurve({
-  linePath,
-  areaPath,
-}: ScoreCurvePaths): JSX.Element {
+  paths: { linePath, areaPath },
+  visibleSpans,
+}: ScoreCurveProps): JSX.Element {
   const lineGradientId = useId();
   const areaGradientId = useId();
+  const clipPathId = useId();
   return (
     <>
       <Defs>
@@ -45,15 +60,27 @@ export default function ScoreCurve({
           <Stop offset={0} stopColor={colors.scoreGood} stopOpacity={0} />
           <Stop offset={1} stopColor={colors.scoreGood} stopOpacity={0.3} />
         </LinearGradient>
+        <ClipPath id={clipPathId}>
+          {visibleSpans.map((span, index) => (
+            <Rect
+              key={index}
+              {...span}
+              y={-CURVE_STROKE_WIDTH}
+              height={PLOT_HEIGHT + 2 * CURVE_STROKE_WIDTH}
+            />
+          ))}
+        </ClipPath>
       </Defs>
-      <Path d={areaPath} fill={`url(#${areaGradientId})`} />
-      <Path
-        d={linePath}
-        fill="none"
-        stroke={`url(#${lineGradientId})`}
-        strokeWidth={CURVE_STROKE_WIDTH}
-        strokeLinejoin="round"
-      />
+      <G clipPath={`url(#${clipPathId})`}>
+        <Path d={areaPath} fill={`url(#${areaGradientId})`} />
+        <Path
+          d={linePath}
+          fill="none"
+          stroke={`url(#${lineGradientId})`}
+          strokeWidth={CURVE_STROKE_WIDTH}
+          strokeLinejoin="round"
+        />
+      </G>
     </>
   );
 }

@@ -26,14 +26,14 @@ export default memo(function ScorePlot({
           fill={colors.highlight}
         />
       ))}
-      <ScoreCurve {...geometry.curve} />
       {geometry.legalNightSpans.map((span, index) => (
         <LegalNightShade key={index} {...span} />
       ))}
       <ChartAxes area={geometry.area} timeZone={timeZone} />
       {geometry.precipitationBars.map((bar, index) => (
-        <Rect key={index} {...bar} rx={1.5} fill={colors.info} opacity={0.75} />
+        <Rect key={index} {...bar} rx={1.5} fill={colors.info} opacity={0.6} />
       ))}
+      <ScoreCurve paths={geometry.curve} visibleSpans={geometry.curveSpans} />
       {geometry.sunEventPoints.map(({ x, y }, index) => (
         <Circle
           key={index}

@@ -1,6 +1,6 @@
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listMissingRanges } from '../../domain/chart/missingHours';
+import { listTimeGaps } from '../../domain/chart/timeGaps';
 import { formatTimeRange } from '../../domain/format/formatTime';
 import type { DayForecast } from '../../types/score';
 import { MS_PER_HOUR } from '../../utils/calendar';
@@ -18,8 +18,12 @@ export default function TimeAxisNotes({
 }: TimeAxisNotesProps): JSX.Element {
   const { t } = useTranslation();
   const hourCount = (range.end - range.start) / MS_PER_HOUR;
-  const missingRanges = listMissingRanges(weatherHours, range).map(
-    missingRange => formatTimeRange(timeZone, missingRange),
+  const hourRanges = weatherHours.map(({ time }) => ({
+    start: time,
+    end: time + MS_PER_HOUR,
+  }));
+  const missingRanges = listTimeGaps(hourRanges, range).map(gap =>
+    formatTimeRange(timeZone, gap),
   );
   return (
     <>

@@ -37,11 +37,10 @@ export function convertToPoint(
 
 /** Returns the visible part of each of `ranges` that overlaps `area.range`. */
 export function convertToSpans(
-  ranges: readonly (TimeRange | null)[],
+  ranges: readonly TimeRange[],
   area: PlotArea,
 ): PlotSpan[] {
   return ranges
-    .filter(range => range !== null)
     .filter(range => doRangesOverlap(range, area.range))
     .map(({ start, end }) => {
       const x = convertTimeToX(start, area.range, area.width);

@@ -12,6 +12,7 @@ import {
   type PlotSpan,
 } from './plotArea';
 import { buildScoreCurve, type ScoreCurvePaths } from './scoreCurve';
+import { listTimeGaps } from './timeGaps';
 
 const BAR_WIDTH = 6;
 const BAR_HEIGHT_RANGE = [3, 32] as const;
@@ -26,6 +27,8 @@ interface PlotBar extends PlotSpan {
 export interface ScoreChartGeometry {
   area: PlotArea;
   curve: ScoreCurvePaths;
+  /** Where `curve` is visible: everywhere but in legal night. */
+  curveSpans: PlotSpan[];
   /** One per entry of `DayScore.hours`. */
   hourPoints: PlotPoint[];
   /** Sunrise and sunset on the time axis, where they fall on this date. */
@@ -62,18 +65,23 @@ export function buildScoreChart(
   const { hours, morningWindow, eveningWindow } = scores[scoreId];
   const hasLegalNight =
     scoreId !== 'general' && getSpecies(scoreId).hasLegalNight;
+  const nights = hasLegalNight
+    ? [legalNights.morning, legalNights.evening].filter(night => night !== null)
+    : [];
+  const windows = [morningWindow, eveningWindow].filter(
+    window => window !== null,
+  );
   return {
     area,
     curve: buildScoreCurve(hours, area),
+    curveSpans: convertToSpans(listTimeGaps(nights, range), area),
     hourPoints: hours.map(hour => convertToPoint(hour.time, hour.score, area)),
     sunEventPoints: [astro.sunrise, astro.sunset]
       .filter(time => time !== null)
       .filter(time => isInRange(time, range))
       .map(time => convertToPoint(time, 0, area)),
-    windowSpans: convertToSpans([morningWindow, eveningWindow], area),
-    legalNightSpans: hasLegalNight
-      ? convertToSpans([legalNights.morning, legalNights.evening], area)
-      : [],
+    windowSpans: convertToSpans(windows, area),
+    legalNightSpans: convertToSpans(nights, area),
     precipitationBars: weatherHours
       .filter(hour => hour.precipMm > 0)
       .map(hour => buildPrecipitationBar(hour, area)),

@@ -12,7 +12,7 @@ export interface ScoreCurvePaths {
 /** Ends a subpath: the generators skip a point without coordinates. */
 const GAP: PlotPoint = { x: NaN, y: NaN };
 
-/** The chart covers legal night, so the curve reaches its edge at the score of the conditions, not at 0. */
+/** Keeps the curve from sloping to 0 before legal night starts. The chart clips it at that minute. */
 function getScoreWithoutLegalNight({ score, factors }: ScoreHour): number {
   const legalNight = factors.find(factor => factor.key === 'legalNight');
   return score - (legalNight?.points ?? 0);
