@@ -87,13 +87,9 @@ export const scenarios: Scenarios = {
   'detail-hazards': buildScenario('raccoon', {
     weatherOverrides: { weather_code: 95, wind_gusts_10m: 72 },
   }),
-  'detail-no-window': buildScenario('badger', {
-    now: Date.parse('2027-12-20T10:00+01:00'),
-    weatherOverrides: {
-      wind_speed_10m: 48,
-      precipitation: 3.2,
-      temperature_2m: 12,
-    },
+  'detail-no-window': buildScenario('fox', {
+    now: Date.parse('2027-10-08T10:00+02:00'),
+    weatherOverrides: { wind_speed_10m: 48, precipitation: 3.2 },
   }),
   'detail-future-date': buildScenario(
     'general',

@@ -86,6 +86,6 @@ const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.card, paddingTop: 6, paddingBottom: 8 },
   nameRow: { flexDirection: 'row', alignItems: 'center' },
   name: { flex: 1, marginLeft: spacing.gap },
-  points: { minWidth: 42 },
+  points: { minWidth: 48 },
   value: { marginTop: -2, marginLeft: ICON_SIZE + spacing.gap },
 });

@@ -1,23 +1,36 @@
-import type { JSX, ReactNode } from 'react';
+import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { formatHourBand } from '../../domain/format/formatScoreHour';
+import { formatClockTime } from '../../domain/format/formatTime';
+import type { ScoreHour } from '../../types/score';
+import AppText from '../common/AppText';
+import Badge from '../common/Badge';
 import IconButton from '../common/IconButton';
+import { getHourColorName } from './hourColor';
+
+const MIN_SCREEN_WIDTH_FOR_LARGE_DIGITS = 360;
 
 interface HourStepperProps {
+  hour: ScoreHour;
   hourCount: number;
   selectedIndex: number;
+  timeZone: string;
   onSelect: (hourIndex: number) => void;
-  /** The values of the selected hour, between the two buttons. */
-  children: ReactNode;
 }
 
+/** The time, score and band of the selected hour, between the buttons that change it. */
 export default function HourStepper({
+  hour,
   hourCount,
   selectedIndex,
+  timeZone,
   onSelect,
-  children,
 }: HourStepperProps): JSX.Element {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
+  const variant =
+    width < MIN_SCREEN_WIDTH_FOR_LARGE_DIGITS ? 'subtitle' : 'number';
   return (
     <View style={styles.row}>
       <IconButton
@@ -26,7 +39,19 @@ export default function HourStepper({
         isDisabled={selectedIndex === 0}
         onPress={() => onSelect(selectedIndex - 1)}
       />
-      {children}
+      <View accessible style={styles.values}>
+        <AppText variant={variant} allowFontScaling={false}>
+          {formatClockTime(timeZone, hour.time)}
+        </AppText>
+        <AppText
+          variant={variant}
+          allowFontScaling={false}
+          color={getHourColorName(hour)}
+        >
+          {hour.score}
+        </AppText>
+        <Badge label={formatHourBand(t, hour)} />
+      </View>
       <IconButton
         icon="chevron-right"
         label={t('detail.chart.nextHour')}
@@ -40,8 +65,8 @@ export default function HourStepper({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: 10,
-    paddingBottom: 8,
+    justifyContent: 'space-between',
+    paddingHorizontal: 8,
   },
+  values: { flexDirection: 'row', alignItems: 'center', gap: 8 },
 });

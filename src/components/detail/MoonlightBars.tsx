@@ -1,6 +1,6 @@
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatHourLabel } from '../../domain/chart/hourAxis';
 import { formatClockTime } from '../../domain/format/formatTime';
 import { colors } from '../../theme/colors';
@@ -9,8 +9,8 @@ import { MS_PER_HOUR } from '../../utils/calendar';
 import { isInRange } from '../../utils/timeRange';
 import AppText from '../common/AppText';
 
-/** A longer night labels every second bar, so that the labels fit a 320 pt screen. */
-const MAX_LABEL_COUNT = 13;
+/** The screen width that each hour label needs. With less, only every second bar has a label. */
+const SCREEN_WIDTH_PER_LABEL = 29;
 
 interface MoonlightBarsProps {
   hours: readonly MoonlightHour[];
@@ -24,7 +24,8 @@ export default function MoonlightBars({
   now,
 }: MoonlightBarsProps): JSX.Element {
   const { t } = useTranslation();
-  const labelStep = Math.ceil(hours.length / MAX_LABEL_COUNT);
+  const { width } = useWindowDimensions();
+  const labelStep = hours.length * SCREEN_WIDTH_PER_LABEL > width ? 2 : 1;
   const levelChanges = hours
     .filter((hour, index) => hour.level !== hours[index - 1]?.level)
     .map(({ level, time }) =>

@@ -1,5 +1,5 @@
 import type { JSX } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, type ColorName } from '../../theme/colors';
 import { interpolateClamped } from '../../utils/math';
 
@@ -16,19 +16,21 @@ export default function PointsBar({
   points,
   color,
 }: PointsBarProps): JSX.Element {
-  const widthPercent = interpolateClamped(
+  const { width: screenWidth } = useWindowDimensions();
+  const trackWidth = interpolateClamped(screenWidth, [320, 390], [36, 80]);
+  const barWidth = interpolateClamped(
     Math.abs(points),
     [0, FULL_BAR_POINTS],
-    [0, 50],
+    [0, trackWidth / 2],
   );
   return (
-    <View style={styles.track}>
+    <View style={[styles.track, { width: trackWidth }]}>
       <View style={styles.centreLine} />
       <View
         style={[
           styles.bar,
           points > 0 ? styles.positive : styles.negative,
-          { width: `${widthPercent}%`, backgroundColor: colors[color] },
+          { width: barWidth, backgroundColor: colors[color] },
         ]}
       />
     </View>
@@ -36,7 +38,7 @@ export default function PointsBar({
 }
 
 const styles = StyleSheet.create({
-  track: { width: '24%', alignItems: 'center', justifyContent: 'center' },
+  track: { alignItems: 'center', justifyContent: 'center' },
   centreLine: {
     width: 1,
     height: 16,

@@ -6,8 +6,8 @@ import type { WindUnit } from '../../types/settings';
 import Card from '../common/Card';
 import { PLOT_HEIGHT, PLOT_INSETS } from './chartLayout';
 import ChartLegend from './ChartLegend';
+import HourCaption from './HourCaption';
 import HourStepper from './HourStepper';
-import HourValues from './HourValues';
 import ScoreChart from './ScoreChart';
 import SunTimeLabels from './SunTimeLabels';
 import type { HourSelection } from './useHourSelection';
@@ -44,17 +44,18 @@ export default function ScoreChartCard({
   return (
     <Card style={styles.card}>
       <HourStepper
+        hour={hour}
         hourCount={geometry.hourPoints.length}
         selectedIndex={index}
+        timeZone={timeZone}
         onSelect={selectIndex}
-      >
-        <HourValues
-          hour={hour}
-          weather={weather}
-          timeZone={timeZone}
-          windUnit={windUnit}
-        />
-      </HourStepper>
+      />
+      <HourCaption
+        hour={hour}
+        weather={weather}
+        timeZone={timeZone}
+        windUnit={windUnit}
+      />
       <View onLayout={handleLayout}>
         <ScoreChart
           geometry={geometry}
@@ -76,5 +77,5 @@ export default function ScoreChartCard({
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: 0, paddingTop: 10, paddingBottom: 12 },
+  card: { paddingHorizontal: 0, paddingTop: 8, paddingBottom: 12 },
 });

@@ -35,6 +35,14 @@ export function convertToPoint(
   };
 }
 
+export function convertToSpan(
+  { start, end }: TimeRange,
+  area: PlotArea,
+): PlotSpan {
+  const x = convertTimeToX(start, area.range, area.width);
+  return { x, width: convertTimeToX(end, area.range, area.width) - x };
+}
+
 /** Returns the visible part of each of `ranges` that overlaps `area.range`. */
 export function convertToSpans(
   ranges: readonly TimeRange[],
@@ -42,8 +50,5 @@ export function convertToSpans(
 ): PlotSpan[] {
   return ranges
     .filter(range => doRangesOverlap(range, area.range))
-    .map(({ start, end }) => {
-      const x = convertTimeToX(start, area.range, area.width);
-      return { x, width: convertTimeToX(end, area.range, area.width) - x };
-    });
+    .map(range => convertToSpan(range, area));
 }

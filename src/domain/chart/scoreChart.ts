@@ -1,11 +1,12 @@
 import { getSpecies } from '../../data/species';
 import type { DayForecast, HourlyWeather } from '../../types/score';
 import type { ScoreId } from '../../types/species';
+import { MS_PER_MINUTE } from '../../utils/calendar';
 import { interpolateClamped } from '../../utils/math';
 import { isInRange } from '../../utils/timeRange';
-import { convertTimeToX } from './hourAxis';
 import {
   convertToPoint,
+  convertToSpan,
   convertToSpans,
   type PlotArea,
   type PlotPoint,
@@ -14,7 +15,8 @@ import {
 import { buildScoreCurve, type ScoreCurvePaths } from './scoreCurve';
 import { listTimeGaps } from './timeGaps';
 
-const BAR_WIDTH = 6;
+/** A bar is centred on its hour's point of the curve. */
+const BAR_HALF_WIDTH_MS = 15 * MS_PER_MINUTE;
 const BAR_HEIGHT_RANGE = [3, 32] as const;
 const BAR_PRECIPITATION_RANGE_MM = [0, 4] as const;
 
@@ -42,18 +44,16 @@ function buildPrecipitationBar(
   { time, precipMm }: HourlyWeather,
   area: PlotArea,
 ): PlotBar {
-  const centreX = convertTimeToX(time, area.range, area.width);
+  const barRange = {
+    start: time - BAR_HALF_WIDTH_MS,
+    end: time + BAR_HALF_WIDTH_MS,
+  };
   const height = interpolateClamped(
     precipMm,
     BAR_PRECIPITATION_RANGE_MM,
     BAR_HEIGHT_RANGE,
   );
-  return {
-    x: Math.max(0, centreX - BAR_WIDTH / 2),
-    y: area.height - height,
-    width: BAR_WIDTH,
-    height,
-  };
+  return { ...convertToSpan(barRange, area), y: area.height - height, height };
 }
 
 export function buildScoreChart(

@@ -1,7 +1,7 @@
 import type { Texts } from '../en';
 
 export const detail: Texts['detail'] = {
-  generalTitle: 'Allgemeine Bedingungen',
+  generalTitle: 'Jagdbedingungen',
   allSpecies: 'Alle Wildarten',
   dayScore: 'Tageswert',
   loading: 'Stundenwerte werden geladen',
@@ -35,7 +35,7 @@ export const detail: Texts['detail'] = {
     clockChange: 'Zeitumstellung: Dieser Tag hat {{hourCount}} Stunden.',
   },
   factors: {
-    title: 'Was den Wert um {{time}} bestimmt',
+    title: 'Faktoren um {{time}}',
     baseScore: 'Ausgangswert',
     total: 'Wert um {{time}}',
     rowLabel: '{{name}}, {{value}}, Punkte: {{points}}',
