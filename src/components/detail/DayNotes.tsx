@@ -1,6 +1,7 @@
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { listSitWindows } from '../../domain/widgets/buildWindowLines';
 import type { DayForecast, SitWindow } from '../../types/score';
 import type { ScoreId } from '../../types/species';
 import AppText from '../common/AppText';
@@ -25,10 +26,7 @@ export default function DayNotes({
   timeZone,
 }: DayNotesProps): JSX.Element {
   const { t } = useTranslation();
-  const { morningWindow, eveningWindow } = scores[scoreId];
-  const windowsWithNotes = [morningWindow, eveningWindow]
-    .filter(window => window !== null)
-    .filter(hasNotes);
+  const windowsWithNotes = listSitWindows(scores[scoreId]).filter(hasNotes);
   const polarReason = astro.missingSunEventReasons.horizon;
   return (
     <>

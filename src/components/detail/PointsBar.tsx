@@ -20,19 +20,21 @@ export default function PointsBar({
   const trackWidth = interpolateClamped(screenWidth, [320, 390], [36, 80]);
   const barWidth = interpolateClamped(
     Math.abs(points),
-    [0, FULL_BAR_POINTS],
-    [0, trackWidth / 2],
+    [1, FULL_BAR_POINTS],
+    [3, trackWidth / 2],
   );
   return (
     <View style={[styles.track, { width: trackWidth }]}>
       <View style={styles.centreLine} />
-      <View
-        style={[
-          styles.bar,
-          points > 0 ? styles.positive : styles.negative,
-          { width: barWidth, backgroundColor: colors[color] },
-        ]}
-      />
+      {points !== 0 && (
+        <View
+          style={[
+            styles.bar,
+            points > 0 ? styles.positive : styles.negative,
+            { width: barWidth, backgroundColor: colors[color] },
+          ]}
+        />
+      )}
     </View>
   );
 }

@@ -4,6 +4,7 @@ import type { ScoreId } from '../../types/species';
 import { MS_PER_MINUTE } from '../../utils/calendar';
 import { interpolateClamped } from '../../utils/math';
 import { isInRange } from '../../utils/timeRange';
+import { listSitWindows } from '../widgets/buildWindowLines';
 import {
   convertToPoint,
   convertToSpan,
@@ -62,15 +63,12 @@ export function buildScoreChart(
   size: Pick<PlotArea, 'width' | 'height'>,
 ): ScoreChartGeometry {
   const area = { range, ...size };
-  const { hours, morningWindow, eveningWindow } = scores[scoreId];
+  const { hours } = scores[scoreId];
   const hasLegalNight =
     scoreId !== 'general' && getSpecies(scoreId).hasLegalNight;
   const nights = hasLegalNight
     ? [legalNights.morning, legalNights.evening].filter(night => night !== null)
     : [];
-  const windows = [morningWindow, eveningWindow].filter(
-    window => window !== null,
-  );
   return {
     area,
     curve: buildScoreCurve(hours, area),
@@ -80,7 +78,7 @@ export function buildScoreChart(
       .filter(time => time !== null)
       .filter(time => isInRange(time, range))
       .map(time => convertToPoint(time, 0, area)),
-    windowSpans: convertToSpans(windows, area),
+    windowSpans: convertToSpans(listSitWindows(scores[scoreId]), area),
     legalNightSpans: convertToSpans(nights, area),
     precipitationBars: weatherHours
       .filter(hour => hour.precipMm > 0)
