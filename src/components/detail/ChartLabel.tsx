@@ -23,8 +23,7 @@ export default function ChartLabel({
 }: ChartLabelProps): JSX.Element {
   return (
     <Text
-      x={x}
-      y={y + FONT_SIZE / 3}
+      transform={`translate(${x} ${y + FONT_SIZE / 3})`}
       textAnchor={anchor}
       fontFamily={fonts.medium}
       fontSize={FONT_SIZE}

@@ -1,7 +1,7 @@
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { listSitWindows } from '../../domain/widgets/buildWindowLines';
+import { listSitWindows } from '../../domain/scoring/listSitWindows';
 import type { DayForecast, SitWindow } from '../../types/score';
 import type { ScoreId } from '../../types/species';
 import AppText from '../common/AppText';

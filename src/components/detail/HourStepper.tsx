@@ -1,15 +1,14 @@
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatHourBand } from '../../domain/format/formatScoreHour';
 import { formatClockTime } from '../../domain/format/formatTime';
 import type { ScoreHour } from '../../types/score';
 import AppText from '../common/AppText';
 import Badge from '../common/Badge';
 import IconButton from '../common/IconButton';
+import { useIsCompactLayout } from '../common/useIsCompactLayout';
 import { getHourColorName } from './hourColor';
-
-const MIN_SCREEN_WIDTH_FOR_LARGE_DIGITS = 360;
 
 interface HourStepperProps {
   hour: ScoreHour;
@@ -28,9 +27,7 @@ export default function HourStepper({
   onSelect,
 }: HourStepperProps): JSX.Element {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
-  const variant =
-    width < MIN_SCREEN_WIDTH_FOR_LARGE_DIGITS ? 'subtitle' : 'number';
+  const variant = useIsCompactLayout() ? 'subtitle' : 'number';
   return (
     <View style={styles.row}>
       <IconButton

@@ -10,15 +10,15 @@ import { CURVE_STROKE_WIDTH, PLOT_HEIGHT } from './chartLayout';
 const CHARACTER_WIDTH = 6.5;
 
 /** Shades a legal night and draws its score of 0. */
-export default function LegalNightShade({ x, width }: PlotSpan): JSX.Element {
+export default function LegalNightShade(span: PlotSpan): JSX.Element {
+  const { x, width } = span;
   const { t } = useTranslation();
   const label = t('detail.chart.night');
   return (
     <>
       <Rect
         testID="legal-night-shade"
-        x={x}
-        width={width}
+        {...span}
         height={PLOT_HEIGHT}
         fill={colors.nightShade}
       />

@@ -32,6 +32,12 @@ const SCORE_AXIS = {
   y2: 0,
 } as const;
 
+/** Includes the whole stroke at the scores 0 and 100. */
+const CLIP_BOUNDS = {
+  y: -CURVE_STROKE_WIDTH,
+  height: PLOT_HEIGHT + 2 * CURVE_STROKE_WIDTH,
+};
+
 interface ScoreCurveProps {
   paths: ScoreCurvePaths;
   visibleSpans: readonly PlotSpan[];
@@ -62,12 +68,7 @@ export default function ScoreCurve({
         </LinearGradient>
         <ClipPath id={clipPathId}>
           {visibleSpans.map((span, index) => (
-            <Rect
-              key={index}
-              {...span}
-              y={-CURVE_STROKE_WIDTH}
-              height={PLOT_HEIGHT + 2 * CURVE_STROKE_WIDTH}
-            />
+            <Rect key={index} {...span} {...CLIP_BOUNDS} />
           ))}
         </ClipPath>
       </Defs>

@@ -31,7 +31,7 @@ export default memo(function ScorePlot({
       ))}
       <ChartAxes area={geometry.area} timeZone={timeZone} />
       {geometry.precipitationBars.map((bar, index) => (
-        <Rect key={index} {...bar} rx={1.5} fill={colors.info} opacity={0.6} />
+        <Rect key={index} {...bar} rx={1.5} fill={colors.info} opacity={0.75} />
       ))}
       <ScoreCurve paths={geometry.curve} visibleSpans={geometry.curveSpans} />
       {geometry.sunEventPoints.map(({ x, y }, index) => (

@@ -4,7 +4,7 @@ import type { ScoreId } from '../../types/species';
 import { MS_PER_MINUTE } from '../../utils/calendar';
 import { interpolateClamped } from '../../utils/math';
 import { isInRange } from '../../utils/timeRange';
-import { listSitWindows } from '../widgets/buildWindowLines';
+import { listSitWindows } from '../scoring/listSitWindows';
 import {
   convertToPoint,
   convertToSpan,
