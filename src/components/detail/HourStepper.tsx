@@ -10,6 +10,9 @@ import IconButton from '../common/IconButton';
 import { useIsCompactLayout } from '../common/useIsCompactLayout';
 import { getHourColorName } from './hourColor';
 
+/** The largest font scale at which the values fit between the buttons on a 320 pt screen. */
+const MAX_DIGIT_SCALE = 1.25;
+
 interface HourStepperProps {
   hour: ScoreHour;
   hourCount: number;
@@ -37,12 +40,12 @@ export default function HourStepper({
         onPress={() => onSelect(selectedIndex - 1)}
       />
       <View accessible style={styles.values}>
-        <AppText variant={variant} allowFontScaling={false}>
+        <AppText variant={variant} maxFontSizeMultiplier={MAX_DIGIT_SCALE}>
           {formatClockTime(timeZone, hour.time)}
         </AppText>
         <AppText
           variant={variant}
-          allowFontScaling={false}
+          maxFontSizeMultiplier={MAX_DIGIT_SCALE}
           color={getHourColorName(hour)}
         >
           {hour.score}
