@@ -36,7 +36,10 @@ export default function PaywallScreen({
   }
 
   return (
-    <PaywallLayout onClose={() => navigation.goBack()}>
+    <PaywallLayout
+      keepsEndVisible={failure !== null}
+      onClose={() => navigation.goBack()}
+    >
       <BenefitList />
       {!isStoreUnavailable && (
         <PlanPicker

@@ -23,8 +23,8 @@ export default function WeekScreen(): JSX.Element {
   const { isPremium } = useAppSelector(selectAccess);
   const today = useAppSelector(selectToday);
   const [view, setView] = useState<WeekView>('days');
-  // The tab bar and the control respond to a press first, and the view renders in time slices.
-  const deferredView = useDeferredValue<WeekView | null>(view, null);
+  // The control responds to a press first, and the new view renders in time slices.
+  const deferredView = useDeferredValue(view);
   const visibleView = isPremium ? deferredView : 'days';
   const subtitle = `${t('common.screen.week')} · ${formatWeekRange(t, today)}`;
   return (
@@ -46,9 +46,8 @@ export default function WeekScreen(): JSX.Element {
         />
       )}
       <StaleForecastNotice />
-      {visibleView === 'days' && <WeekDays />}
-      {visibleView === 'compare' && <WeekCompare />}
-      {visibleView && <ScoreFooter />}
+      {visibleView === 'days' ? <WeekDays /> : <WeekCompare />}
+      <ScoreFooter />
     </ScreenLayout>
   );
 }

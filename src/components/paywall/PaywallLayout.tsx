@@ -1,4 +1,4 @@
-import type { JSX, ReactNode } from 'react';
+import { useRef, type JSX, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,24 +8,40 @@ import IconButton from '../common/IconButton';
 import PaywallHero from './PaywallHero';
 
 interface PaywallLayoutProps {
+  /** Scrolls to the end when the content grows, which shows a new message on a small phone. */
+  keepsEndVisible: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** Scrolls the hero and `children` below the status bar. The close button stays in place. */
 export default function PaywallLayout({
+  keepsEndVisible,
   onClose,
   children,
 }: PaywallLayoutProps): JSX.Element {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const scrollRef = useRef<ScrollView>(null);
+
+  function handleContentSizeChange(): void {
+    if (keepsEndVisible) {
+      scrollRef.current?.scrollToEnd({ animated: false });
+    }
+  }
+
   return (
     <View style={styles.screen}>
       <View style={[styles.statusBar, { height: insets.top }]} />
       <View style={[styles.closeButton, { top: insets.top + 4 }]}>
         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
       </View>
-      <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
+      <ScrollView
+        ref={scrollRef}
+        onContentSizeChange={handleContentSizeChange}
+        bounces={false}
+        contentContainerStyle={styles.scrollContent}
+      >
         <PaywallHero />
         <View style={[styles.body, { paddingBottom: insets.bottom }]}>
           {children}
