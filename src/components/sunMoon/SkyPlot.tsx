@@ -32,7 +32,7 @@ export default memo(function SkyPlot(viewport: SkyViewport): JSX.Element {
         strokeWidth={2.5}
       />
       <Rect
-        y={HORIZON_Y}
+        transform={`translate(0 ${HORIZON_Y})`}
         width={width}
         height={PLOT_HEIGHT - HORIZON_Y}
         fill={colors.surface}
