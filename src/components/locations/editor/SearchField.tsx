@@ -26,6 +26,7 @@ export default function SearchField({
     <>
       <TextField
         label={t('locations.search.label')}
+        placeholder={t('locations.search.placeholder')}
         icon="magnify"
         value={value}
         hasError={error !== undefined}

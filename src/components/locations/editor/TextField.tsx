@@ -9,7 +9,7 @@ import Icon, { type IconName } from '../../common/Icon';
 
 interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   label: string;
-  /** Replaces the caption above the field. `label` then appears as the placeholder. */
+  /** Replaces the caption above the field. Only screen readers then read `label`. */
   icon?: IconName;
   hasError: boolean;
   onFocus?: () => void;
@@ -52,7 +52,6 @@ export default function TextField({
           autoCorrect={false}
           keyboardAppearance="dark"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          placeholder={icon && label}
           placeholderTextColor={colors.textCaption}
           returnKeyType="done"
           selectionColor={colors.accent}

@@ -48,6 +48,7 @@ export const locations: Texts['locations'] = {
   },
   search: {
     label: 'Ort oder Koordinaten suchen',
+    placeholder: 'Ort oder Koordinaten',
     clear: 'Suche leeren',
     areaNearTown: '{{area}} · bei {{town}}',
     empty:

@@ -45,6 +45,7 @@ export const locations = {
   },
   search: {
     label: 'Search a town or paste coordinates',
+    placeholder: 'Town or coordinates',
     clear: 'Clear search',
     areaNearTown: '{{area}} · near {{town}}',
     empty:
