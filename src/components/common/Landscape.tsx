@@ -59,11 +59,17 @@ export default memo(function Landscape({
 });
 
 const styles = StyleSheet.create({
-  sky: { position: 'absolute', inset: 0, justifyContent: 'flex-end' },
-  // The overlap of 1 pt prevents a line of sky below the horizon at fractional heights.
+  // The sky ends behind the horizon, or a line of it would show at a fractional height.
+  sky: {
+    position: 'absolute',
+    top: 0,
+    bottom: 2,
+    width: '100%',
+    justifyContent: 'flex-end',
+  },
   horizon: {
     position: 'absolute',
-    bottom: -1,
+    bottom: -2,
     width: '100%',
     aspectRatio: 390 / 120,
   },

@@ -2,7 +2,7 @@ import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isWindowSafe } from '../../domain/scoring/hazards';
 import { summarizeSitWeather } from '../../domain/today/sitWeather';
-import { listRemainingWindows } from '../../domain/today/windowTiming';
+import { listRemainingWindows } from '../../domain/scoring/listSitWindows';
 import type { DayForecast } from '../../types/score';
 import type { WindUnit } from '../../types/settings';
 import AppText from '../common/AppText';

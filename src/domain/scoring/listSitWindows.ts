@@ -6,3 +6,11 @@ export function listSitWindows(dayScore: DayScore): SitWindow[] {
     window => window !== null,
   );
 }
+
+/** Returns the windows that have not ended at `now`, the next one first. */
+export function listRemainingWindows(
+  dayScore: DayScore,
+  now: number,
+): SitWindow[] {
+  return listSitWindows(dayScore).filter(window => window.end > now);
+}

@@ -1,14 +1,14 @@
 import type { DayScore, SitWindow } from '../../types/score';
 import { isWindowSafe } from './hazards';
+import { listRemainingWindows } from './listSitWindows';
 
 /** Returns the safe window with the highest score that has not ended at `now`; the morning's on a tie. */
 export function findRecommendedWindow(
-  { morningWindow, eveningWindow }: DayScore,
+  dayScore: DayScore,
   now: number,
 ): SitWindow | null {
-  const candidates = [morningWindow, eveningWindow]
-    .filter(window => window !== null)
-    .filter(window => window.end > now && isWindowSafe(window))
+  const candidates = listRemainingWindows(dayScore, now)
+    .filter(isWindowSafe)
     .sort(
       (first, second) =>
         second.score - first.score || first.start - second.start,

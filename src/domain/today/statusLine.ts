@@ -8,7 +8,7 @@ import { isWindowSafe } from '../scoring/hazards';
 import { findRecommendedWindow } from '../scoring/recommendedWindow';
 import { findNextLightChange, type LightChange } from './lightChanges';
 import { getPolarPeriod, type PolarPeriod } from './polarPeriod';
-import { listRemainingWindows } from './windowTiming';
+import { listRemainingWindows } from '../scoring/listSitWindows';
 
 const LIGHT_COUNTDOWN_MS = 90 * MS_PER_MINUTE;
 

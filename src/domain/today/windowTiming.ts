@@ -1,18 +1,7 @@
-import type { DayScore, SitWindow } from '../../types/score';
 import type { TimeRange } from '../../types/time';
 import type { Translate } from '../../types/translate';
 import { MS_PER_DAY } from '../../utils/calendar';
 import { formatCountdown } from './formatCountdown';
-
-/** Returns the windows that have not ended at `now`, the next one first. */
-export function listRemainingWindows(
-  { morningWindow, eveningWindow }: DayScore,
-  now: number,
-): SitWindow[] {
-  return [morningWindow, eveningWindow]
-    .filter(window => window !== null)
-    .filter(window => window.end > now);
-}
 
 /** Returns "Over", "Now · 58 min left" or "Starts in 3 h 2 min", and null from 24 h ahead. */
 export function describeWindowTiming(

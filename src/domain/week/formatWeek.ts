@@ -7,6 +7,7 @@ import { formatNumber } from '../format/formatNumber';
 import { formatScoreLabel } from '../format/formatScore';
 import { formatHazards } from '../format/formatWindow';
 import { isWindowSafe } from '../scoring/hazards';
+import { listSitWindows } from '../scoring/listSitWindows';
 import type { BestOfWeek } from './bestOfWeek';
 import { findTopSpecies } from './highestScore';
 import { summarizeWeather } from './summarizeWeather';
@@ -56,10 +57,10 @@ export function formatBestOfWeekTitle(
 /** Returns a note such as "Evening sit: Thunderstorm" per window, or one note for equal hazards. */
 export function listHazardNotes(
   t: Translate,
-  { morningWindow, eveningWindow }: DayScore,
+  dayScore: DayScore,
 ): HazardNote[] {
-  const entries = [morningWindow, eveningWindow].flatMap(window => {
-    const hazards = window && formatHazards(t, window);
+  const entries = listSitWindows(dayScore).flatMap(window => {
+    const hazards = formatHazards(t, window);
     return hazards ? [{ window, hazards }] : [];
   });
   const [first, second] = entries;

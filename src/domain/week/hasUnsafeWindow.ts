@@ -1,11 +1,7 @@
 import type { DayScore } from '../../types/score';
 import { isWindowSafe } from '../scoring/hazards';
+import { listSitWindows } from '../scoring/listSitWindows';
 
-export function hasUnsafeWindow({
-  morningWindow,
-  eveningWindow,
-}: DayScore): boolean {
-  return [morningWindow, eveningWindow].some(
-    window => window !== null && !isWindowSafe(window),
-  );
+export function hasUnsafeWindow(dayScore: DayScore): boolean {
+  return listSitWindows(dayScore).some(window => !isWindowSafe(window));
 }

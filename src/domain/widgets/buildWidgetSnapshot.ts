@@ -9,7 +9,7 @@ import {
   type WidgetSource,
 } from './buildDatedEntry';
 import { buildWidgetContent } from './buildWidgetContent';
-import { listSitWindows } from './buildWindowLines';
+import { listSitWindows } from '../scoring/listSitWindows';
 
 function buildNoLocationEntry(t: Translate, start: number): WidgetEntry {
   const content = buildWidgetContent(t, {

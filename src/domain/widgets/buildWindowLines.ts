@@ -3,6 +3,7 @@ import type { Translate } from '../../types/translate';
 import type { WidgetLine } from '../../types/widget';
 import { formatClockTime, formatTimeRange } from '../format/formatTime';
 import { isWindowSafe } from '../scoring/hazards';
+import { listSitWindows } from '../scoring/listSitWindows';
 import { findRecommendedWindow } from '../scoring/recommendedWindow';
 
 export interface LineOptions {
@@ -12,12 +13,6 @@ export interface LineOptions {
   time: number;
   /** `narrow` is one of the three columns of the medium widget. */
   columnWidth: 'narrow' | 'wide';
-}
-
-export function listSitWindows(dayScore: DayScore): SitWindow[] {
-  return [dayScore.morningWindow, dayScore.eveningWindow].filter(
-    window => window !== null,
-  );
 }
 
 /** Returns one hazard. The hazard of a window other than `shownWindow` gets that window's start time. */

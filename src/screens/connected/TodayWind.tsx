@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Section from '../../components/common/Section';
 import SegmentedControl from '../../components/common/SegmentedControl';
 import WindCard from '../../components/today/WindCard';
-import { listRemainingWindows } from '../../domain/today/windowTiming';
+import { listRemainingWindows } from '../../domain/scoring/listSitWindows';
 import { useAppSelector } from '../../hooks/useAppStore';
 import type { Location } from '../../types/location';
 import type { DayForecast, SitKind } from '../../types/score';

@@ -4,7 +4,7 @@ import Notice from '../../components/common/Notice';
 import LightTimesCard from '../../components/today/LightTimesCard';
 import WindowCards from '../../components/today/WindowCards';
 import { getPolarPeriod } from '../../domain/today/polarPeriod';
-import { listRemainingWindows } from '../../domain/today/windowTiming';
+import { listRemainingWindows } from '../../domain/scoring/listSitWindows';
 import { useAppSelector } from '../../hooks/useAppStore';
 import type { Location } from '../../types/location';
 import type { DayForecast } from '../../types/score';

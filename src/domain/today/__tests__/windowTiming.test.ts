@@ -3,7 +3,8 @@ import {
   buildDayForecast,
   requireValue,
 } from '../../scoring/__tests__/dayForecastBuilder';
-import { describeWindowTiming, listRemainingWindows } from '../windowTiming';
+import { listRemainingWindows } from '../../scoring/listSitWindows';
+import { describeWindowTiming } from '../windowTiming';
 
 describe('describeWindowTiming', () => {
   const window = {
