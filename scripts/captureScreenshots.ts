@@ -1,5 +1,9 @@
 import { parseArgs } from 'node:util';
 import type { Page } from 'playwright-core';
+import {
+  findControlProblems,
+  findTextProblems,
+} from '../dev/browser/findLayoutProblems';
 import { launchChromium } from '../dev/browser/launchChromium';
 import { createPhonePage, openScenario } from '../dev/browser/openScenario';
 import { startPreviewServer } from '../dev/browser/startPreviewServer';
@@ -16,22 +20,6 @@ const { values: options, positionals: namePatterns } = parseArgs({
     'output-directory': { type: 'string', default: 'build/screenshots' },
   },
 });
-
-/** Emulates the system's font scale, which react-native-web ignores. Icons and ring numerals keep their size. */
-function scaleFonts(fontScale: number): void {
-  for (const element of document.querySelectorAll<HTMLElement>('[dir=auto]')) {
-    const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-    const hasFixedSize =
-      fontFamily.includes('Icons') ||
-      element.closest('[role=tablist]') !== null ||
-      (element.style.fontSize !== '' &&
-        element.previousElementSibling?.matches('svg'));
-    if (!hasFixedSize) {
-      element.style.fontSize = `calc(${fontSize} * ${fontScale})`;
-      element.style.lineHeight = `calc(${lineHeight} * ${fontScale})`;
-    }
-  }
-}
 
 function measureScrollOverflow(): number {
   const overflows = [...document.querySelectorAll('div')]
@@ -70,13 +58,20 @@ async function captureScreenshots(): Promise<void> {
 
   for (const name of await listScenarioNames(page, server.baseUrl)) {
     await page.setViewportSize({ width, height });
-    await openScenario(page, server.baseUrl, name, options.language);
+    await openScenario(page, server.baseUrl, {
+      scenario: name,
+      language: options.language,
+      fontScale: options['font-scale'],
+    });
     await page.waitForTimeout(ANIMATION_DURATION_MS);
-    await page.evaluate(scaleFonts, Number(options['font-scale']));
     if (options['full-height']) {
       const overflow = await page.evaluate(measureScrollOverflow);
       await page.setViewportSize({ width, height: height + overflow });
       await page.waitForTimeout(ANIMATION_DURATION_MS);
+    }
+    for (const findProblems of [findControlProblems, findTextProblems]) {
+      const problems = await page.evaluate(findProblems);
+      problems.forEach(problem => reportProblem(page, problem));
     }
     const path = `${options['output-directory']}/${name}.png`;
     await page.screenshot({ path });

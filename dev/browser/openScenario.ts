@@ -23,9 +23,8 @@ export function createPhonePage(
 export async function openScenario(
   page: Page,
   baseUrl: string,
-  scenario: string,
-  language = 'en',
+  query: { scenario: string; language?: string; fontScale?: string },
 ): Promise<void> {
-  await page.goto(`${baseUrl}?scenario=${scenario}&language=${language}`);
+  await page.goto(`${baseUrl}?${new URLSearchParams(query).toString()}`);
   await page.waitForSelector('body[data-ready]', { timeout: READY_TIMEOUT_MS });
 }

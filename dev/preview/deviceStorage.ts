@@ -1,13 +1,13 @@
 import type { FakeDeviceState } from '../fakes/createFakeDevice';
 
-const STORAGE_KEY = 'highseat.fakeDevice';
+export const DEVICE_STORAGE_KEY = 'highseat.fakeDevice';
 
 export function loadDeviceState(): Partial<FakeDeviceState> {
   return JSON.parse(
-    localStorage.getItem(STORAGE_KEY) ?? '{}',
+    localStorage.getItem(DEVICE_STORAGE_KEY) ?? '{}',
   ) as Partial<FakeDeviceState>;
 }
 
 export function saveDeviceState(state: FakeDeviceState): void {
-  localStorage.setItem(STORAGE_KEY, JSON.stringify(state));
+  localStorage.setItem(DEVICE_STORAGE_KEY, JSON.stringify(state));
 }

@@ -26,7 +26,7 @@
   background: #1a1e16;
 }
 
-@media (max-height: 667px) {
+@media (max-width: 340px) {
   :root {
     --inset-top: 20px;
     --inset-bottom: 0px;

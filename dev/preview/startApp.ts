@@ -5,6 +5,7 @@ import { createFakeDevice } from '../fakes/createFakeDevice';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { buildDeviceState } from '../sampleData';
 import { loadDeviceState, saveDeviceState } from './deviceStorage';
+import { emulateFontScale } from './emulateFontScale';
 import { getScenario, SCENARIO_NAMES } from './scenarios/registry';
 import { runScenarioSteps } from './scenarios/runScenarioSteps';
 import { showSystemBars } from './showSystemBars';
@@ -19,7 +20,7 @@ Object.assign(HTMLInputElement.prototype, {
   },
 });
 
-/** Starts the app on the saved device state, or on `?scenario=NAME` with an optional `&language=CODE`. */
+/** Starts the app on the saved device state, or on `?scenario=NAME` with optional `language` and `fontScale`. */
 export async function startApp(rootElement: HTMLElement): Promise<void> {
   const query = new URLSearchParams(window.location.search);
   const scenarioName = query.get('scenario');
@@ -35,6 +36,9 @@ export async function startApp(rootElement: HTMLElement): Promise<void> {
   window.scenarioNames = SCENARIO_NAMES;
   window.frameElement?.dispatchEvent(new Event('appstart'));
 
+  if (query.has('fontScale')) {
+    emulateFontScale(Number(query.get('fontScale')));
+  }
   showSystemBars(device);
   registerApp(createFakeServices(device));
   AppRegistry.runApplication(appName, { rootTag: rootElement });

@@ -34,7 +34,7 @@ export async function openScenarioPage(
   options?: PhoneOptions,
 ): Promise<Page> {
   const page = await createPage(options);
-  await openScenario(page, PREVIEW_URL, scenario);
+  await openScenario(page, PREVIEW_URL, { scenario });
   return page;
 }
 

@@ -89,7 +89,7 @@ test('the app loads no map data until a screen needs it', async () => {
   const page = await createPage();
   const requestedUrls: string[] = [];
   page.on('request', request => requestedUrls.push(request.url()));
-  await openScenario(page, PREVIEW_URL, 'today-premium');
+  await openScenario(page, PREVIEW_URL, { scenario: 'today-premium' });
   await page.getByText('Roe deer').waitFor();
   expect(requestedUrls.join()).not.toContain('mapData');
 

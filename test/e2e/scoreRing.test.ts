@@ -13,7 +13,7 @@ async function openWithPausedClock(options?: PhoneOptions): Promise<Page> {
   const page = await createPage(options);
   await page.clock.install({ time: 0 });
   await page.clock.pauseAt(60_000);
-  await openScenario(page, PREVIEW_URL, 'today-offline-at-dusk');
+  await openScenario(page, PREVIEW_URL, { scenario: 'today-offline-at-dusk' });
   await page.getByLabel(`General, Score ${SCORE}`).waitFor();
   return page;
 }
