@@ -1,0 +1,13 @@
+import { useDeferredValue, type ReactNode } from 'react';
+
+interface DeferredContentProps {
+  children: ReactNode;
+}
+
+/** Mounts the content below a screen's first view in an interruptible render after the first frame. */
+export default function DeferredContent({
+  children,
+}: DeferredContentProps): ReactNode {
+  const isMounted = useDeferredValue(true, false);
+  return isMounted ? children : null;
+}
