@@ -1,9 +1,6 @@
 import { parseArgs } from 'node:util';
 import type { Page } from 'playwright-core';
-import {
-  findControlProblems,
-  findTextProblems,
-} from '../dev/browser/findLayoutProblems';
+import { findLayoutProblems } from '../dev/browser/findLayoutProblems';
 import { launchChromium } from '../dev/browser/launchChromium';
 import { createPhonePage, openScenario } from '../dev/browser/openScenario';
 import { startPreviewServer } from '../dev/browser/startPreviewServer';
@@ -69,9 +66,8 @@ async function captureScreenshots(): Promise<void> {
       await page.setViewportSize({ width, height: height + overflow });
       await page.waitForTimeout(ANIMATION_DURATION_MS);
     }
-    for (const findProblems of [findControlProblems, findTextProblems]) {
-      const problems = await page.evaluate(findProblems);
-      problems.forEach(problem => reportProblem(page, problem));
+    for (const problem of await findLayoutProblems(page)) {
+      reportProblem(page, problem);
     }
     const path = `${options['output-directory']}/${name}.png`;
     await page.screenshot({ path });

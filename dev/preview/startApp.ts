@@ -7,7 +7,6 @@ import { buildDeviceState } from '../sampleData';
 import { loadDeviceState, saveDeviceState } from './deviceStorage';
 import { emulateFontScale } from './emulateFontScale';
 import { getScenario, SCENARIO_NAMES } from './scenarios/registry';
-import { runScenarioSteps } from './scenarios/runScenarioSteps';
 import { showSystemBars } from './showSystemBars';
 
 // BottomSheetTextInput calls these two functions, which react-native-web lacks.
@@ -43,6 +42,7 @@ export async function startApp(rootElement: HTMLElement): Promise<void> {
   registerApp(createFakeServices(device));
   AppRegistry.runApplication(appName, { rootTag: rootElement });
   if (scenario) {
+    const { runScenarioSteps } = await import('./scenarios/runScenarioSteps');
     await runScenarioSteps(scenario, device);
   }
   document.body.dataset.ready = 'true';
