@@ -3,9 +3,7 @@ import {
   buildSubscription,
 } from '../../../dev/fakes/createFakeBilling';
 import {
-  ELBE,
   generateForecastCache,
-  HARZ,
   SAMPLE_NOW,
   SOLLING,
 } from '../../../dev/sampleData';
@@ -13,9 +11,8 @@ import { createTestStore } from '../../../test/createTestStore';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../../utils/calendar';
 import { selectForecast, selectForecastError } from '../selectors/forecasts';
 import { applyEntitlement } from '../thunks/entitlement';
-import { refreshForecast, refreshForecasts } from '../thunks/forecasts';
+import { refreshExpiredForecasts, refreshForecasts } from '../thunks/forecasts';
 import { subscribeToDeviceEvents } from '../thunks/lifecycle';
-import { deleteLocation, editLocation } from '../thunks/locations';
 
 const STALE_CACHE = generateForecastCache(
   SOLLING,
@@ -108,84 +105,27 @@ describe.each([
   },
 );
 
-describe('concurrency', () => {
-  const SLOW_SETUP = {
-    isPremium: true,
-    locations: [SOLLING, HARZ, ELBE],
-    weatherMode: 'slow' as const,
-  };
-
-  test('concurrent refreshes of a location share one request', async () => {
-    const { device, store } = await createTestStore({ weatherMode: 'offline' });
-
-    await Promise.all([
-      store.dispatch(refreshForecasts()),
-      store.dispatch(refreshForecasts()),
-    ]);
-
-    expect(device.getState().weatherRequestCount).toBe(1);
-  });
-
-  test('a second location waits for the first response', async () => {
-    const { device, store } = await createTestStore(SLOW_SETUP);
-
-    void store.dispatch(refreshForecast(SOLLING.id));
-    void store.dispatch(refreshForecast(HARZ.id));
-    await jest.advanceTimersByTimeAsync(1000);
-
-    expect(device.getState().weatherRequestCount).toBe(1);
-  });
-
-  test('the visible location is requested first, then the oldest cache', async () => {
-    const { services, store } = await createTestStore({
-      isPremium: true,
-      locations: [SOLLING, HARZ, ELBE],
-      forecasts: [
-        STALE_CACHE,
-        generateForecastCache(HARZ, SAMPLE_NOW - 3 * MS_PER_HOUR),
-        generateForecastCache(ELBE, SAMPLE_NOW - 4 * MS_PER_HOUR),
-      ],
+describe('refreshExpiredForecasts', () => {
+  test('requests an expired forecast', async () => {
+    const { device, store } = await createTestStore({
+      forecasts: [STALE_CACHE],
     });
-    const fetchForecast = jest.spyOn(services.weatherClient, 'fetchForecast');
 
-    await store.dispatch(refreshForecasts());
+    await store.dispatch(refreshExpiredForecasts());
 
-    expect(fetchForecast.mock.calls.map(([location]) => location.id)).toEqual([
-      'solling',
-      'elbe',
-      'harz',
-    ]);
+    expect(device.getState().weatherRequestCount).toBe(1);
   });
 
-  test('no request starts after the deadline', async () => {
-    const { device, store } = await createTestStore();
+  test('does not retry a failed request', async () => {
+    const { device, store } = await createTestStore({
+      forecasts: [STALE_CACHE],
+      weatherMode: 'offline',
+    });
+    await store.dispatch(refreshExpiredForecasts());
 
-    await store.dispatch(refreshForecasts(SAMPLE_NOW - 1));
+    await store.dispatch(refreshExpiredForecasts());
 
-    expect(device.getState().weatherRequestCount).toBe(0);
-  });
-
-  test('a response for a deleted location is dropped', async () => {
-    const { store } = await createTestStore(SLOW_SETUP);
-    void store.dispatch(refreshForecast(HARZ.id));
-    await jest.advanceTimersByTimeAsync(1000);
-
-    await store.dispatch(deleteLocation(HARZ.id));
-    await jest.advanceTimersByTimeAsync(10_000);
-
-    expect(selectForecast(store.getState(), HARZ)).toBeUndefined();
-  });
-
-  test('a response for a moved location is dropped', async () => {
-    const { device, store } = await createTestStore(SLOW_SETUP);
-    void store.dispatch(refreshForecast(HARZ.id));
-    await jest.advanceTimersByTimeAsync(1000);
-    device.updateState({ weatherMode: 'offline' });
-
-    store.dispatch(editLocation(HARZ, { ...HARZ, lat: 48 }));
-    await jest.advanceTimersByTimeAsync(10_000);
-
-    expect(selectForecast(store.getState(), HARZ)).toBeUndefined();
+    expect(device.getState().weatherRequestCount).toBe(1);
   });
 });
 

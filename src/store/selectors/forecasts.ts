@@ -14,6 +14,15 @@ export function selectForecast(
   return state.forecasts.find(({ locationId }) => locationId === location.id);
 }
 
+/** False without a cache. */
+export function selectIsForecastExpired(
+  state: RootState,
+  location: Location,
+): boolean {
+  const forecast = selectForecast(state, location);
+  return forecast !== undefined && isForecastExpired(forecast, state.clock.now);
+}
+
 /** A cache is fresh while it is under 1 h old and covers each accessible date. */
 export function selectIsForecastFresh(
   state: RootState,
@@ -32,10 +41,10 @@ export function selectIsForecastLoading(
   state: RootState,
   location: Location,
 ): boolean {
-  return (
-    state.forecastRequests[location.id]?.isPending ??
-    !selectIsForecastFresh(state, location)
-  );
+  const { pendingCounts, lastErrors } = state.forecastRequests;
+  const isPending = (pendingCounts[location.id] ?? 0) > 0;
+  const hasResponse = lastErrors[location.id] !== undefined;
+  return isPending || (!hasResponse && !selectIsForecastFresh(state, location));
 }
 
 /** Returns the error of the last request, unless the cache is fresh without it. */
@@ -43,6 +52,6 @@ export function selectForecastError(
   state: RootState,
   location: Location,
 ): ForecastError | null {
-  const error = state.forecastRequests[location.id]?.error;
+  const error = state.forecastRequests.lastErrors[location.id];
   return error && !selectIsForecastFresh(state, location) ? error : null;
 }

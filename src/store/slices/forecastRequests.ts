@@ -2,10 +2,11 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ForecastError } from '../../types/weather';
 import { moveLocation } from './locations';
 
-interface ForecastRequest {
-  isPending: boolean;
-  /** The result of the last finished request; it stays set during a retry. */
-  error: ForecastError | null;
+interface ForecastRequestsState {
+  /** The number of refreshes that wait for a response, by location id. */
+  pendingCounts: Partial<Record<string, number>>;
+  /** The error of the last response, by location id: null for a success, and absent before the first. */
+  lastErrors: Partial<Record<string, ForecastError | null>>;
 }
 
 interface RequestResult {
@@ -13,28 +14,31 @@ interface RequestResult {
   error: ForecastError | null;
 }
 
-const initialState: Partial<Record<string, ForecastRequest>> = {};
+const initialState: ForecastRequestsState = {
+  pendingCounts: {},
+  lastErrors: {},
+};
 
-/** The state of each location's latest request, by location id. */
 export const forecastRequestsSlice = createSlice({
   name: 'forecastRequests',
   initialState,
   reducers: {
-    startForecastRequest(requests, action: PayloadAction<string>) {
-      const error = requests[action.payload]?.error ?? null;
-      requests[action.payload] = { isPending: true, error };
+    startRefresh({ pendingCounts }, { payload: id }: PayloadAction<string>) {
+      pendingCounts[id] = (pendingCounts[id] ?? 0) + 1;
     },
-    finishForecastRequest(requests, action: PayloadAction<RequestResult>) {
-      const { locationId, error } = action.payload;
-      requests[locationId] = { isPending: false, error };
+    finishRefresh({ pendingCounts }, { payload: id }: PayloadAction<string>) {
+      pendingCounts[id] = (pendingCounts[id] ?? 1) - 1;
+    },
+    recordRequestResult(state, { payload }: PayloadAction<RequestResult>) {
+      state.lastErrors[payload.locationId] = payload.error;
     },
   },
   extraReducers: builder => {
-    builder.addCase(moveLocation, (requests, { payload }) => {
-      requests[payload.id] = undefined;
+    builder.addCase(moveLocation, (state, { payload }) => {
+      state.lastErrors[payload.id] = undefined;
     });
   },
 });
 
-export const { finishForecastRequest, startForecastRequest } =
+export const { finishRefresh, recordRequestResult, startRefresh } =
   forecastRequestsSlice.actions;

@@ -8,11 +8,17 @@ import {
   selectAccessibleDates,
   selectAccessibleLocation,
 } from '../selectors/access';
-import { selectForecast, selectIsForecastFresh } from '../selectors/forecasts';
+import {
+  selectForecast,
+  selectForecastError,
+  selectIsForecastExpired,
+  selectIsForecastFresh,
+} from '../selectors/forecasts';
 import { selectVisibleLocation } from '../selectors/selection';
 import {
-  finishForecastRequest,
-  startForecastRequest,
+  finishRefresh,
+  recordRequestResult,
+  startRefresh,
 } from '../slices/forecastRequests';
 import { setForecast } from '../slices/forecasts';
 import { setLocationTimeZone } from '../slices/locations';
@@ -52,11 +58,15 @@ function storeResponse(
   };
 }
 
+/** `location` can be moved or deleted both while the request is queued and while it runs. */
 function requestForecast(
   location: Location,
   dayCount: number,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { weatherClient }) => {
+    if (isMovedOrDeleted(getState(), location)) {
+      return;
+    }
     const result = await weatherClient.fetchForecast(location, dayCount);
     if (isMovedOrDeleted(getState(), location)) {
       return;
@@ -66,7 +76,7 @@ function requestForecast(
       'error' in result
         ? result.error
         : dispatch(storeResponse(location, result));
-    dispatch(finishForecastRequest({ locationId: location.id, error }));
+    dispatch(recordRequestResult({ locationId: location.id, error }));
   };
 }
 
@@ -85,10 +95,14 @@ export function refreshForecast(locationId: string): AppThunk<Promise<void>> {
       location.lon,
       dayCount,
     ].join();
-    dispatch(startForecastRequest(locationId));
-    await requestQueue.runSharedTask(requestKey, () =>
-      dispatch(requestForecast(location, dayCount)),
-    );
+    dispatch(startRefresh(locationId));
+    try {
+      await requestQueue.runSharedTask(requestKey, () =>
+        dispatch(requestForecast(location, dayCount)),
+      );
+    } finally {
+      dispatch(finishRefresh(locationId));
+    }
   };
 }
 
@@ -101,19 +115,40 @@ function getRefreshOrder(state: RootState, location: Location): number {
   return forecast ? Date.parse(forecast.fetchedAt) : 0;
 }
 
-/** Refreshes the accessible locations in turn, and starts no request after `deadline` (epoch milliseconds). */
-export function refreshForecasts(deadline = Infinity): AppThunk<Promise<void>> {
+function refreshSequentially(
+  locations: readonly Location[],
+  deadline = Infinity,
+): AppThunk<Promise<void>> {
   return async (dispatch, getState, { clock }) => {
     const state = getState();
-    const locations = [...selectAccess(state).locations].sort(
+    const sortedLocations = [...locations].sort(
       (first, second) =>
         getRefreshOrder(state, first) - getRefreshOrder(state, second),
     );
-    for (const location of locations) {
+    for (const location of sortedLocations) {
       if (clock.getNow() > deadline) {
         return;
       }
       await dispatch(refreshForecast(location.id));
     }
+  };
+}
+
+/** Refreshes the accessible locations, and starts no request after `deadline` (epoch milliseconds). */
+export function refreshForecasts(deadline?: number): AppThunk<Promise<void>> {
+  return (dispatch, getState) =>
+    dispatch(refreshSequentially(selectAccess(getState()).locations, deadline));
+}
+
+/** The refresh for a timer: it never retries a failed request. */
+export function refreshExpiredForecasts(): AppThunk<Promise<void>> {
+  return (dispatch, getState) => {
+    const state = getState();
+    const locations = selectAccess(state).locations.filter(
+      location =>
+        selectIsForecastExpired(state, location) &&
+        selectForecastError(state, location) === null,
+    );
+    return dispatch(refreshSequentially(locations));
   };
 }
