@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { DEFAULT_ENTITLEMENT, DEFAULT_SETTINGS } from '../../data/defaults';
 import { ensureOneDefault } from '../../domain/locations/defaultLocation';
+import type { Location } from '../../types/location';
 import type { KeyValueStorage } from '../../types/services';
 import type { Settings } from '../../types/settings';
 import {
@@ -44,6 +45,16 @@ function parseValidEntries<Entry>(
   return entries.flatMap(entry => entrySchema.safeParse(entry).data ?? []);
 }
 
+function omitDuplicateIds(locations: Location[]): Location[] {
+  return locations.filter(
+    location => location === locations.find(({ id }) => id === location.id),
+  );
+}
+
+const locationListSchema = z
+  .array(locationSchema)
+  .refine(locations => omitDuplicateIds(locations).length === locations.length);
+
 function parseValidSettings(data: unknown): Settings {
   const fields = z.record(z.string(), z.unknown()).safeParse(data).data ?? {};
   const validFields = Object.entries(settingsSchema.shape)
@@ -68,7 +79,7 @@ export async function readStoredState(
   const sentAlerts = parseEnvelope(texts.sentAlerts);
 
   const backups: StorageContent['backups'] = {};
-  if (texts.locations && !isComplete(locations, z.array(locationSchema))) {
+  if (texts.locations && !isComplete(locations, locationListSchema)) {
     backups.locations = texts.locations;
   }
   if (texts.settings && !isComplete(settings, settingsSchema)) {
@@ -77,7 +88,7 @@ export async function readStoredState(
 
   const state: StoredState = {
     locations: ensureOneDefault(
-      parseValidEntries(locations.data, locationSchema),
+      omitDuplicateIds(parseValidEntries(locations.data, locationSchema)),
     ),
     settings: parseValidSettings(settings.data),
     forecasts: parseValidEntries(forecasts.data, forecastSchema),

@@ -5,7 +5,7 @@ import type { Entitlement } from '../../types/billing';
 import type { Location } from '../../types/location';
 import { WIND_UNITS, type Settings } from '../../types/settings';
 import { SCORE_IDS } from '../../types/species';
-import type { ForecastCache } from '../../types/weather';
+import type { ForecastCache, WeatherHour } from '../../types/weather';
 import { isKnownTimeZone } from '../../utils/timeZone';
 
 const dateTimeSchema = z.iso.datetime();
@@ -39,24 +39,31 @@ export const settingsSchema = z.object({
   installedAt: dateTimeSchema.nullable(),
 }) satisfies z.ZodType<Settings>;
 
+const weatherHourSchema = z.object({
+  locationId: z.string(),
+  time: dateTimeSchema,
+  tempC: z.number(),
+  precipMm: z.number(),
+  windKmh: z.number(),
+  windDirDeg: z.number().nullable(),
+  gustKmh: z.number().nullable(),
+  pressureHpa: z.number(),
+  cloudPct: z.number().nullable(),
+  weatherCode: z.number().nullable(),
+}) satisfies z.ZodType<WeatherHour>;
+
+/** Scoring finds hours by binary search. ISO datetimes in UTC sort as text. */
+function areHoursAscending(hours: WeatherHour[]): boolean {
+  return hours.every(
+    ({ time }, index) => time > (hours[index - 1]?.time ?? ''),
+  );
+}
+
 export const forecastSchema = z.object({
   locationId: z.string(),
   fetchedAt: dateTimeSchema,
   elevationM: z.number(),
-  hours: z.array(
-    z.object({
-      locationId: z.string(),
-      time: dateTimeSchema,
-      tempC: z.number(),
-      precipMm: z.number(),
-      windKmh: z.number(),
-      windDirDeg: z.number().nullable(),
-      gustKmh: z.number().nullable(),
-      pressureHpa: z.number(),
-      cloudPct: z.number().nullable(),
-      weatherCode: z.number().nullable(),
-    }),
-  ),
+  hours: z.array(weatherHourSchema).refine(areHoursAscending),
 }) satisfies z.ZodType<ForecastCache>;
 
 export const entitlementSchema = z.object({

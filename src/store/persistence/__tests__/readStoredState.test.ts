@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { createFakeDevice } from '../../../../dev/fakes/createFakeDevice';
 import { createFakeStorage } from '../../../../dev/fakes/createFakeStorage';
+import { buildForecast, buildWeatherHour } from '../../../../test/builders';
 import { DEFAULT_ENTITLEMENT, DEFAULT_SETTINGS } from '../../../data/defaults';
 import { readStoredState } from '../readStoredState';
 import { STORED_SLICE_NAMES } from '../storedState';
@@ -84,6 +85,39 @@ test('an invalid default location leaves the valid one as the default', async ()
   });
 
   expect(state.locations).toEqual([{ ...validLocation, isDefault: true }]);
+});
+
+describe('two locations with the same id', () => {
+  const [otherLocation, defaultLocation] = version1.locations.data;
+  const locations = serializeData([
+    defaultLocation,
+    { ...otherLocation, id: defaultLocation.id },
+  ]);
+
+  test('open as the first of them', async () => {
+    const { state } = await readEntries({ locations });
+
+    expect(state.locations).toEqual([defaultLocation]);
+  });
+
+  test('are marked for a backup', async () => {
+    const { backups } = await readEntries({ locations });
+
+    expect(backups).toEqual({ locations });
+  });
+});
+
+test.each([
+  ['descending', ['2027-10-09T13:00:00.000Z', '2027-10-09T12:00:00.000Z']],
+  ['duplicate', ['2027-10-09T12:00:00.000Z', '2027-10-09T12:00:00.000Z']],
+])('a forecast with %s hours is discarded', async (_description, times) => {
+  const hours = times.map(time => buildWeatherHour({ time }));
+
+  const { state } = await readEntries({
+    forecasts: serializeData([buildForecast({ hours })]),
+  });
+
+  expect(state.forecasts).toEqual([]);
 });
 
 test('an invalid setting leaves the other settings', async () => {
