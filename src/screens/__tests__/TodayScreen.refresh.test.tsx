@@ -45,6 +45,29 @@ describe('first load', () => {
   });
 });
 
+describe('a stale cache during a slow request', () => {
+  const setup = { forecasts: [STALE_CACHE], weatherMode: 'slow' as const };
+
+  test('has no notice at first', async () => {
+    await renderApp(setup);
+    expect(screen.queryByText(/Scores as of/)).toBeNull();
+  });
+
+  test('shows its "as of" time after 1.5 s', async () => {
+    await renderApp(setup);
+    await advanceTimers(1500);
+    expect(
+      screen.getByText('Updating the forecast. Scores as of 13:48.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('has no notice after the response', async () => {
+    await renderApp(setup);
+    await advanceTimers(SLOW_RESPONSE_MS);
+    expect(screen.queryByText(/Scores as of/)).toBeNull();
+  });
+});
+
 describe('without weather data', () => {
   test('the ring and each species need weather data', async () => {
     await renderApp({ weatherMode: 'offline' });

@@ -5,6 +5,7 @@ export const weather: Texts['weather'] = {
   needsData: 'Wetterdaten fehlen',
   needsDataTitle: 'Wetterdaten fehlen',
   scoresAsOf: 'Stand der Werte: {{time}}.',
+  updating: 'Die Vorhersage wird aktualisiert.',
   error: {
     offline: 'Keine Verbindung.',
     timeout: 'Die Verbindung ist zu langsam.',

@@ -3,6 +3,7 @@ export const weather = {
   needsData: 'needs weather data',
   needsDataTitle: 'Needs weather data',
   scoresAsOf: 'Scores as of {{time}}.',
+  updating: 'Updating the forecast.',
   error: {
     offline: 'No connection.',
     timeout: 'The connection is too slow.',
