@@ -2,6 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useEffect, useRef, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
+import DeferredContent from '../components/common/DeferredContent';
 import BackToTodayButton from '../components/today/BackToTodayButton';
 import HeroSkeleton from '../components/today/HeroSkeleton';
 import MissingScoreHero from '../components/today/MissingScoreHero';
@@ -87,10 +88,12 @@ export default function TodayScreen(): JSX.Element {
         isLoading={isFirstLoad}
         onSelect={scoreId => navigation.navigate('Detail', { scoreId })}
       />
-      {dayForecast && (
-        <TodayWind key={date} location={location} dayForecast={dayForecast} />
-      )}
-      <ScoreFooter />
+      <DeferredContent>
+        {dayForecast && (
+          <TodayWind key={date} location={location} dayForecast={dayForecast} />
+        )}
+        <ScoreFooter />
+      </DeferredContent>
     </SkyLayout>
   );
 }

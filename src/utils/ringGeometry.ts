@@ -12,11 +12,11 @@ export function computeRingGeometry(
   size: number,
   strokeWidth: number,
 ): RingGeometry {
-  const centre = size / 2;
+  const center = size / 2;
   const radius = (size - strokeWidth) / 2;
   const offset = radius * Math.SQRT1_2;
   return {
-    path: `M${centre - offset} ${centre + offset}A${radius} ${radius} 0 1 1 ${centre + offset} ${centre + offset}`,
+    path: `M${center - offset} ${center + offset}A${radius} ${radius} 0 1 1 ${center + offset} ${center + offset}`,
     length: radius * ARC_RADIANS,
   };
 }

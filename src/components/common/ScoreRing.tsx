@@ -1,20 +1,11 @@
-import { useEffect, type JSX } from 'react';
+import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedProps,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
 import Svg, { G, Path } from 'react-native-svg';
 import { colors } from '../../theme/colors';
 import { getScoreColorName } from '../../theme/scoreColor';
 import { computeRingGeometry } from '../../utils/ringGeometry';
+import AnimatedArc from './AnimatedArc';
 import AppText from './AppText';
-
-const SWEEP_TIMING = { duration: 600, easing: Easing.out(Easing.cubic) };
-
-const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 interface ScoreRingProps {
   /** Null draws an empty ring around `emptyText`. */
@@ -22,6 +13,8 @@ interface ScoreRingProps {
   size: number;
   fontSize?: number;
   emptyText?: string;
+  /** An animated ring is slow to mount, so the rings of a list are static. */
+  isAnimated?: boolean;
 }
 
 /** The parent supplies the accessibility label, which names the band. */
@@ -30,18 +23,11 @@ export default function ScoreRing({
   size,
   fontSize = size * 0.37,
   emptyText = '–',
+  isAnimated = false,
 }: ScoreRingProps): JSX.Element {
   const strokeWidth = Math.max(4, size * 0.072);
   const { path, length } = computeRingGeometry(size, strokeWidth);
-  const filledFraction = useSharedValue(0);
-  const arcProps = useAnimatedProps(() => ({
-    strokeDashoffset: length * (1 - filledFraction.get()),
-  }));
-
-  useEffect(() => {
-    // `withTiming` skips the animation when the system's reduced motion setting is on.
-    filledFraction.set(withTiming((score ?? 0) / 100, SWEEP_TIMING));
-  }, [filledFraction, score]);
+  const Arc = isAnimated ? AnimatedArc : Path;
 
   return (
     <View style={[styles.ring, { width: size, height: size }]}>
@@ -49,11 +35,11 @@ export default function ScoreRing({
         <G fill="none" strokeWidth={strokeWidth} strokeLinecap="round">
           <Path d={path} stroke={colors.track} />
           {score !== null && (
-            <AnimatedPath
+            <Arc
               d={path}
               stroke={colors[getScoreColorName(score)]}
               strokeDasharray={[length, 2 * length]}
-              animatedProps={arcProps}
+              strokeDashoffset={length * (1 - score / 100)}
             />
           )}
         </G>

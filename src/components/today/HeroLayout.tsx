@@ -37,6 +37,7 @@ export default function HeroLayout({
           size={ringSize}
           fontSize={ringSize * (score === 100 ? 0.4 : 0.48)}
           emptyText={emptyText}
+          isAnimated
         />
         {score !== null && (
           <AppText

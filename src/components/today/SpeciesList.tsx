@@ -1,4 +1,4 @@
-import type { JSX } from 'react';
+import { useDeferredValue, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ALL_SPECIES } from '../../data/species';
 import { formatScoreLabel } from '../../domain/format/formatScore';
@@ -9,6 +9,9 @@ import ListCard from '../common/ListCard';
 import Section from '../common/Section';
 import SpeciesRow from './SpeciesRow';
 import SpeciesScore from './SpeciesScore';
+
+/** The rows that fit the first view of a large phone. The others mount after the first frame. */
+const FIRST_FRAME_SPECIES = ALL_SPECIES.slice(0, 5);
 
 interface SpeciesListProps {
   date: string;
@@ -27,10 +30,11 @@ export default function SpeciesList({
   onSelect,
 }: SpeciesListProps): JSX.Element {
   const { t } = useTranslation();
+  const mountedSpecies = useDeferredValue(ALL_SPECIES, FIRST_FRAME_SPECIES);
   return (
     <Section title={t('today.species')}>
       <ListCard>
-        {ALL_SPECIES.map(species => {
+        {mountedSpecies.map(species => {
           const dayScore = scores?.[species.id];
           return (
             <SpeciesRow

@@ -13,6 +13,7 @@ import Svg, {
 import type { SitWeather } from '../../domain/today/sitWeather';
 import { colors } from '../../theme/colors';
 import { fonts } from '../../theme/typography';
+import { RADIANS_PER_DEGREE } from '../../utils/math';
 
 const SIZE = 112;
 const SCENT_RADIUS = 40;
@@ -21,10 +22,17 @@ const SCENT_RADIUS = 40;
 const WIND_ARROW_PATH = 'M0 -37V-10M-6 -17L0 -10L6 -17';
 const SCENT_CONE_PATH = 'M0 0L16.9 36.3A40 40 0 0 1 -16.9 36.3Z';
 
-const TICK_BEARINGS_DEG = Array.from(
-  { length: 36 },
-  (_, index) => index * 10,
-).filter(bearingDeg => bearingDeg % 90 !== 0);
+function buildTickPath(bearingDeg: number): string {
+  const x = Math.sin(bearingDeg * RADIANS_PER_DEGREE);
+  const y = -Math.cos(bearingDeg * RADIANS_PER_DEGREE);
+  return `M${48 * x} ${48 * y}L${52 * x} ${52 * y}`;
+}
+
+/** One tick per 10°, except at the labels. */
+const TICKS_PATH = Array.from({ length: 36 }, (_, index) => index * 10)
+  .filter(bearingDeg => bearingDeg % 90 !== 0)
+  .map(buildTickPath)
+  .join('');
 
 /** `y` is the text's baseline. */
 const CARDINAL_LABELS = [
@@ -63,15 +71,7 @@ export default function WindCompass({
           </RadialGradient>
         </Defs>
         <Circle r={SIZE / 2} fill={colors.background} />
-        <G stroke={colors.textCaption} strokeOpacity={0.5}>
-          {TICK_BEARINGS_DEG.map(bearingDeg => (
-            <Path
-              key={bearingDeg}
-              d="M0 -52V-48"
-              transform={`rotate(${bearingDeg})`}
-            />
-          ))}
-        </G>
+        <Path d={TICKS_PATH} stroke={colors.textCaption} strokeOpacity={0.5} />
         {CARDINAL_LABELS.map(({ point, x, y }) => (
           <Text
             key={point}
