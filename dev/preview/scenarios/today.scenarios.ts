@@ -1,6 +1,7 @@
 import type { WeatherHour } from '../../../src/types/weather';
 import { MS_PER_HOUR } from '../../../src/utils/calendar';
 import {
+  FLENSBURG,
   generateForecastCache,
   HARZ,
   LONGEST_NAME,
@@ -26,6 +27,23 @@ function buildWeatherScenario(
   return { setup: { forecasts: [{ ...cache, hours }] } };
 }
 
+/** The wind drops only at midnight, so the evening window of 21 June lies on 22 June. */
+function buildOvernightScenario(): Scenario {
+  const midnight = Date.parse('2027-06-22T00:00+02:00');
+  const cache = generateForecastCache(FLENSBURG, midnight);
+  const hours = cache.hours.map(hour => ({
+    ...hour,
+    windKmh: Date.parse(hour.time) < midnight ? 40 : 6,
+  }));
+  return {
+    setup: {
+      now: midnight + MS_PER_HOUR / 4,
+      locations: [FLENSBURG],
+      forecasts: [{ ...cache, hours }],
+    },
+  };
+}
+
 export const scenarios: Scenarios = {
   'today-free': {},
   'today-premium': { setup: { isPremium: true, locations: [SOLLING, HARZ] } },
@@ -42,6 +60,7 @@ export const scenarios: Scenarios = {
   },
   'today-night': { setup: { now: NIGHT } },
   'today-night-premium': { setup: { now: NIGHT, isPremium: true } },
+  'today-window-past-midnight': buildOvernightScenario(),
   'today-future-date': {
     setup: { now: NIGHT, isPremium: true },
     runSteps: ({ t, pressControl }) => pressControl(t('today.tomorrow.title')),

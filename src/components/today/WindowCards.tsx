@@ -1,9 +1,9 @@
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isWindowSafe } from '../../domain/scoring/hazards';
-import { summarizeSitWeather } from '../../domain/today/sitWeather';
 import { listRemainingWindows } from '../../domain/scoring/listSitWindows';
-import type { DayForecast } from '../../types/score';
+import { summarizeSitWeather } from '../../domain/today/sitWeather';
+import type { DayForecast, SitWindow } from '../../types/score';
 import type { WindUnit } from '../../types/settings';
 import AppText from '../common/AppText';
 import WindowCard from './WindowCard';
@@ -12,6 +12,8 @@ import WindowRow from './WindowRow';
 
 interface WindowCardsProps {
   dayForecast: DayForecast;
+  /** The previous date's evening window while it has not ended. */
+  overnightWindow: SitWindow | null;
   now: number;
   timeZone: string;
   windUnit: WindUnit;
@@ -20,16 +22,22 @@ interface WindowCardsProps {
 /** The general morning and evening windows. The next safe one is highlighted. */
 export default function WindowCards({
   dayForecast,
+  overnightWindow,
   now,
   timeZone,
   windUnit,
 }: WindowCardsProps): JSX.Element {
   const { t } = useTranslation();
   const { general } = dayForecast.scores;
-  const nextSafeWindow = listRemainingWindows(general, now).find(isWindowSafe);
+  const nextSafeWindow = [
+    overnightWindow,
+    ...listRemainingWindows(general, now),
+  ].find(window => window !== null && isWindowSafe(window));
 
-  function renderCard(kind: 'morning' | 'evening'): JSX.Element {
-    const window = general[`${kind}Window`];
+  function renderCard(
+    kind: 'morning' | 'evening',
+    window: SitWindow | null,
+  ): JSX.Element {
     const isHighlighted = window === nextSafeWindow;
     return (
       <WindowCard
@@ -61,9 +69,12 @@ export default function WindowCards({
   }
 
   return (
-    <WindowRow
-      morning={renderCard('morning')}
-      evening={renderCard('evening')}
-    />
+    <>
+      {overnightWindow && renderCard('evening', overnightWindow)}
+      <WindowRow
+        morning={renderCard('morning', general.morningWindow)}
+        evening={renderCard('evening', general.eveningWindow)}
+      />
+    </>
   );
 }

@@ -5,10 +5,10 @@ import { computeAdjacentAstroDays } from '../astro/computeAstroDay';
 import { computeMoonIllumination } from '../astro/moonPhase';
 import { getMoonVisibility } from '../astro/moonVisibility';
 import { isWindowSafe } from '../scoring/hazards';
+import { listRemainingWindows } from '../scoring/listSitWindows';
 import { findRecommendedWindow } from '../scoring/recommendedWindow';
 import { findNextLightChange, type LightChange } from './lightChanges';
 import { getPolarPeriod, type PolarPeriod } from './polarPeriod';
-import { listRemainingWindows } from '../scoring/listSitWindows';
 
 const LIGHT_COUNTDOWN_MS = 90 * MS_PER_MINUTE;
 
@@ -63,8 +63,10 @@ function getTodayStatus(
   location: Location,
   dayForecast: DayForecast,
   now: number,
+  overnightWindow: SitWindow | null,
 ): StatusLine {
-  const [window] = listRemainingWindows(dayForecast.scores.general, now);
+  const window =
+    overnightWindow ?? listRemainingWindows(dayForecast.scores.general, now)[0];
   if (window && !isWindowSafe(window)) {
     return { kind: 'hazard', window };
   }
@@ -89,12 +91,14 @@ function getFutureStatus(dayForecast: DayForecast, now: number): StatusLine {
     : getStatusWithoutWindow(dayForecast);
 }
 
+/** `overnightWindow` is the previous date's evening window while it has not ended. */
 export function getStatusLine(
   location: Location,
   dayForecast: DayForecast,
   now: number,
+  overnightWindow: SitWindow | null,
 ): StatusLine {
   return now < dayForecast.range.start
     ? getFutureStatus(dayForecast, now)
-    : getTodayStatus(location, dayForecast, now);
+    : getTodayStatus(location, dayForecast, now, overnightWindow);
 }

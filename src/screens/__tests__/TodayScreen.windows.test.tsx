@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import type { FakeDevice } from '../../../dev/fakes/createFakeDevice';
 import { SAMPLE_NOW, type DeviceSetup } from '../../../dev/sampleData';
 import { buildForecast } from '../../../test/builders';
+import { FLENSBURG } from '../../../test/referenceLocations';
 import {
   performAction,
   pressControl,
@@ -136,6 +137,48 @@ describe('wind card', () => {
   test('is hidden after the last window', async () => {
     await renderApp({ now: Date.parse('2027-10-09T21:10+02:00') });
     expect(screen.queryByText(/^Wind for the/)).toBeNull();
+  });
+});
+
+describe('an evening window from 00:00 to 01:00 of the next date', () => {
+  const midnight = Date.parse('2027-06-22T00:00+02:00');
+
+  function renderDuringWindow(weatherCode = 0): Promise<FakeDevice> {
+    const forecast = buildForecast({
+      location: FLENSBURG,
+      date: '2027-06-21',
+      getHourOverrides: timestamp =>
+        timestamp === midnight ? { weatherCode } : { windKmh: 45 },
+    });
+    return renderApp({
+      now: midnight + MS_PER_HOUR / 2,
+      locations: [FLENSBURG],
+      forecasts: [forecast],
+      weatherMode: 'offline',
+    });
+  }
+
+  test('keeps its card after the date rolls over', async () => {
+    await renderDuringWindow();
+    expect(getWindowCard('00:00–01:00')).toHaveTextContent(/Now · 30 min left/);
+  });
+
+  test('keeps its wind card', async () => {
+    await renderDuringWindow();
+    expect(screen.getByText('Wind for the evening sit')).toBeOnTheScreen();
+  });
+
+  test('keeps its hazard warning beside the ring', async () => {
+    await renderDuringWindow(95);
+    expect(screen.getByText('Dangerous weather')).toBeOnTheScreen();
+  });
+
+  test('is removed at its end', async () => {
+    const device = await renderDuringWindow();
+    await performAction(() =>
+      device.updateState({ now: midnight + MS_PER_HOUR }),
+    );
+    expect(screen.queryByText('00:00–01:00')).toBeNull();
   });
 });
 

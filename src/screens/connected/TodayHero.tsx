@@ -5,6 +5,7 @@ import { formatStatusLine } from '../../domain/today/formatStatusLine';
 import { getStatusLine } from '../../domain/today/statusLine';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { selectOvernightWindow } from '../../store/selectors/overnightWindow';
 import type { Location } from '../../types/location';
 import type { DayForecast } from '../../types/score';
 
@@ -20,7 +21,10 @@ export default function TodayHero({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const now = useAppSelector(state => state.clock.now);
-  const status = getStatusLine(location, dayForecast, now);
+  const overnightWindow = useAppSelector(state =>
+    selectOvernightWindow(state, location, dayForecast),
+  );
+  const status = getStatusLine(location, dayForecast, now, overnightWindow);
   return (
     <ScoreHero
       score={dayForecast.scores.general.score}

@@ -5,6 +5,7 @@ import SegmentedControl from '../../components/common/SegmentedControl';
 import WindCard from '../../components/today/WindCard';
 import { listRemainingWindows } from '../../domain/scoring/listSitWindows';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { selectOvernightWindow } from '../../store/selectors/overnightWindow';
 import type { Location } from '../../types/location';
 import type { DayForecast, SitKind } from '../../types/score';
 
@@ -22,7 +23,12 @@ export default function TodayWind({
   const [selectedKind, setSelectedKind] = useState<SitKind | null>(null);
   const now = useAppSelector(state => state.clock.now);
   const windUnit = useAppSelector(state => state.settings.units);
-  const windows = listRemainingWindows(dayForecast.scores.general, now);
+  const overnightWindow = useAppSelector(state =>
+    selectOvernightWindow(state, location, dayForecast),
+  );
+  const windows = overnightWindow
+    ? [overnightWindow]
+    : listRemainingWindows(dayForecast.scores.general, now);
   const window =
     windows.find(({ kind }) => kind === selectedKind) ?? windows[0];
   if (!window) {

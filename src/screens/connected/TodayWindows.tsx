@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import Notice from '../../components/common/Notice';
 import LightTimesCard from '../../components/today/LightTimesCard';
 import WindowCards from '../../components/today/WindowCards';
-import { getPolarPeriod } from '../../domain/today/polarPeriod';
 import { listRemainingWindows } from '../../domain/scoring/listSitWindows';
+import { getPolarPeriod } from '../../domain/today/polarPeriod';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { selectOvernightWindow } from '../../store/selectors/overnightWindow';
 import type { Location } from '../../types/location';
 import type { DayForecast } from '../../types/score';
 import { isInRange } from '../../utils/timeRange';
@@ -22,12 +23,16 @@ interface TodayWindowsProps {
 }
 
 export default function TodayWindows({
-  location: { timeZone },
+  location,
   dayForecast,
 }: TodayWindowsProps): JSX.Element {
   const { t } = useTranslation();
   const now = useAppSelector(state => state.clock.now);
   const windUnit = useAppSelector(state => state.settings.units);
+  const overnightWindow = useAppSelector(state =>
+    selectOvernightWindow(state, location, dayForecast),
+  );
+  const { timeZone } = location;
 
   const polarPeriod = getPolarPeriod(dayForecast.astro);
   if (polarPeriod) {
@@ -51,6 +56,7 @@ export default function TodayWindows({
     <>
       <WindowCards
         dayForecast={dayForecast}
+        overnightWindow={overnightWindow}
         now={now}
         timeZone={timeZone}
         windUnit={windUnit}

@@ -13,7 +13,7 @@ function getStatusText(
 ): string {
   const now = Date.parse(`${localTime}+02:00`);
   const { location = buildLocation() } = options;
-  const status = getStatusLine(location, buildDayForecast(options), now);
+  const status = getStatusLine(location, buildDayForecast(options), now, null);
   return formatStatusLine(t, location.timeZone, status, now).replaceAll(
     '\u00A0',
     ' ',

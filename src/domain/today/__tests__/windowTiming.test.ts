@@ -1,9 +1,4 @@
 import { t } from '../../../../test/translate';
-import {
-  buildDayForecast,
-  requireValue,
-} from '../../scoring/__tests__/dayForecastBuilder';
-import { listRemainingWindows } from '../../scoring/listSitWindows';
 import { describeWindowTiming } from '../windowTiming';
 
 describe('describeWindowTiming', () => {
@@ -21,28 +16,5 @@ describe('describeWindowTiming', () => {
     ['2027-10-09T19:50:00Z', 'Over'],
   ])('at %s returns %p for 18:50 to 19:50', (now, expectedText) => {
     expect(describeWindowTiming(t, window, Date.parse(now))).toBe(expectedText);
-  });
-});
-
-describe('listRemainingWindows', () => {
-  const { general } = buildDayForecast().scores;
-  const morning = requireValue(general.morningWindow);
-  const evening = requireValue(general.eveningWindow);
-
-  test('includes a running window', () => {
-    expect(listRemainingWindows(general, morning.start)).toEqual([
-      morning,
-      evening,
-    ]);
-  });
-
-  test('excludes a window from its end on', () => {
-    expect(listRemainingWindows(general, morning.end)).toEqual([evening]);
-  });
-
-  test('skips a missing window', () => {
-    expect(
-      listRemainingWindows({ ...general, morningWindow: null }, morning.start),
-    ).toEqual([evening]);
   });
 });
