@@ -18,11 +18,10 @@ const NO_LEGAL_NIGHTS: LegalNights = { morning: null, evening: null };
 
 interface NightSitInput {
   location: Location;
+  /** The ISO date on whose evening the night starts. */
   date: string;
   forecast: ForecastCache;
   speciesId: SpeciesId;
-  /** Selects the running night before dawn. Without it, the night starts on the evening of `date`. */
-  now?: number;
 }
 
 /** Returns the date on whose evening the night starts: the previous one from midnight to dawn of `date`. */
@@ -43,14 +42,11 @@ export function computeNightSit({
   date,
   forecast,
   speciesId,
-  now,
 }: NightSitInput): NightSit | null {
   if (!getSpecies(speciesId).hasNightSit) {
     return null;
   }
-  const eveningDate =
-    now === undefined ? date : getNightSitDate(location, date, now);
-  const context = createScoringContext(location, eveningDate, forecast);
+  const context = createScoringContext(location, date, forecast);
   const range = getSitRanges(context.days)?.night;
   if (!range || range.end - range.start < MIN_WINDOW_MS) {
     return null;
@@ -60,7 +56,7 @@ export function computeNightSit({
     return null;
   }
 
-  const model = getActivityModel(speciesId, eveningDate, location.lat);
+  const model = getActivityModel(speciesId, date, location.lat);
   const slots = listSlotConditions(context, range);
   const window = findSitWindow('night', slots, model, NO_LEGAL_NIGHTS);
   const moonlightHours = weatherHours.map(hour =>

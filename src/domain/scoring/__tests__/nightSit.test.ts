@@ -1,7 +1,7 @@
 import { buildForecast, buildLocation } from '../../../../test/builders';
 import { FLENSBURG, TROMSO } from '../../../../test/referenceLocations';
 import type { NightSit } from '../../../types/score';
-import { computeNightSit } from '../nightSit';
+import { computeNightSit, getNightSitDate } from '../nightSit';
 import { DEFAULT_DATE, formatGermanTime } from './dayForecastBuilder';
 
 function buildNightSit({
@@ -31,13 +31,17 @@ test('the window is the best run of the night, also after midnight', () => {
 });
 
 test.each([
-  ['before nautical dawn', '2027-10-09T06:20+02:00', '10-08 19:56'],
-  ['after nautical dawn', '2027-10-09T06:25+02:00', '10-09 19:54'],
-  ['on an earlier date', '2027-10-08T03:00+02:00', '10-09 19:54'],
-])('%s, at %s, the night starts at %s', (_name, now, expectedStart) => {
-  expect(
-    formatGermanTime(buildNightSit({ now: Date.parse(now) })?.range.start),
-  ).toBe(expectedStart);
+  ['before nautical dawn', '2027-10-09T06:20+02:00', '2027-10-08'],
+  ['after nautical dawn', '2027-10-09T06:25+02:00', '2027-10-09'],
+  ['on an earlier date', '2027-10-08T03:00+02:00', '2027-10-09'],
+])('%s, at %s, the night starts on %s', (_name, now, expectedDate) => {
+  expect(getNightSitDate(buildLocation(), DEFAULT_DATE, Date.parse(now))).toBe(
+    expectedDate,
+  );
+});
+
+test('the night starts at nautical dusk', () => {
+  expect(formatGermanTime(buildNightSit()?.range.start)).toBe('10-09 19:54');
 });
 
 test('moonlight covers each hour that overlaps the night', () => {
