@@ -114,7 +114,7 @@ export type WindowReason =
   | 'windy'
   | 'precipitation'
   | 'pressureFalling'
-  | 'twilight';
+  | 'neutral';
 
 export type MoonlightLevel = 'none' | 'dim' | 'bright';
 

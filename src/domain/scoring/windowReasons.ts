@@ -57,7 +57,7 @@ function getFactorReason({ key, points, raw }: Factor): WindowReason | null {
 
 /**
  * Returns one to three reasons in reading order: the favorable ones for a good window and the adverse
- * ones otherwise. Without any such weather, the reason is the twilight.
+ * ones otherwise. Without any such weather, the only reason is `neutral`.
  */
 export function listWindowReasons(window: SitWindow): WindowReason[] {
   const candidates =
@@ -70,5 +70,5 @@ export function listWindowReasons(window: SitWindow): WindowReason[] {
   const reasons = candidates.filter(reason =>
     strongestReasons.includes(reason),
   );
-  return reasons.length > 0 ? reasons : ['twilight'];
+  return reasons.length > 0 ? reasons : ['neutral'];
 }

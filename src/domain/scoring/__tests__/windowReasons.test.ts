@@ -57,11 +57,11 @@ test('the weakest of four reasons is omitted', () => {
   ]);
 });
 
-test('the reason is the twilight when no weather stands out', () => {
+test('the reason is neutral when no weather stands out', () => {
   const window = buildEveningWindow(hour => ({
     windKmh: 15,
     pressureHpa: 1000 - hour / 3,
   }));
 
-  expect(listWindowReasons(window)).toEqual(['twilight']);
+  expect(listWindowReasons(window)).toEqual(['neutral']);
 });

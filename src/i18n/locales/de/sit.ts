@@ -8,8 +8,8 @@ export const sit: Texts['sit'] = {
   },
   noWindow: 'kein gutes Zeitfenster',
   legalNight: {
-    starts: 'Reh und Hirsch: Nachtzeit ab {{time}}',
-    ends: 'Reh und Hirsch: Nachtzeit bis {{time}}',
+    starts: 'Reh-, Rot-, Damwild: Nachtzeit ab {{time}}',
+    ends: 'Reh-, Rot-, Damwild: Nachtzeit bis {{time}}',
   },
   hazard: { thunderstorm: 'Gewitter', gusts: 'Starke Böen', fog: 'Nebel' },
   reason: {
@@ -22,7 +22,7 @@ export const sit: Texts['sit'] = {
     windy: 'windig',
     precipitation: 'nass',
     pressureFalling: 'fallender Luftdruck',
-    twilight: 'in der Dämmerung tritt das Wild aus',
+    neutral: 'unauffälliges Wetter',
   },
   timeOfDay: {
     morning: 'am Morgen',
@@ -37,10 +37,10 @@ export const sit: Texts['sit'] = {
     drizzleAfterRain: 'nachlassendem Regen',
     pressureRising: 'steigendem Luftdruck',
     pressureSteady: 'stabilem Luftdruck',
-    warm: 'warmer Luft',
+    warm: 'ungewöhnlich warmer Luft',
     windy: 'viel Wind',
     precipitation: 'Nässe',
     pressureFalling: 'fallendem Luftdruck',
-    twilight: 'unauffälligem Wetter',
+    neutral: 'unauffälligem Wetter',
   },
 };

@@ -27,8 +27,8 @@ export const today: Texts['today'] = {
       dusk: 'Büchsenlicht bis {{time}}, noch {{duration}}.',
     },
     legalNight: {
-      dawn: 'Nachtzeit für Reh und Hirsch bis {{time}}, noch {{duration}}.',
-      dusk: 'Nachtzeit für Reh und Hirsch ab {{time}}, in {{duration}}.',
+      dawn: 'Nachtzeit für Reh-, Rot- und Damwild bis {{time}}, noch {{duration}}.',
+      dusk: 'Nachtzeit für Reh-, Rot- und Damwild ab {{time}}, in {{duration}}.',
     },
     moon: {
       sets: 'Der Mond ist zu {{percent}} beleuchtet und geht um {{time}} unter.',

@@ -16,7 +16,7 @@ export const sit = {
     windy: 'windy',
     precipitation: 'wet',
     pressureFalling: 'pressure falling',
-    twilight: 'twilight brings the game out',
+    neutral: 'unremarkable weather',
   },
   timeOfDay: {
     morning: 'in the morning',
@@ -31,10 +31,10 @@ export const sit = {
     drizzleAfterRain: 'the rain eases off',
     pressureRising: 'pressure rises',
     pressureSteady: 'pressure holds',
-    warm: 'it is warm',
+    warm: 'it is unusually warm',
     windy: 'the wind is strong',
     precipitation: 'the weather is wet',
     pressureFalling: 'pressure falls',
-    twilight: 'the light matters more than the weather',
+    neutral: 'the weather is unremarkable',
   },
 };
