@@ -53,6 +53,7 @@ export default memo(function Landscape({
           <Path d={horizon.middle} fill={palette.middleRidge} />
           <Path d={horizon.near} fill={colors.background} />
         </Svg>
+        <View style={styles.bottomEdge} />
       </View>
     </View>
   );
@@ -63,8 +64,9 @@ const styles = StyleSheet.create({
   sky: {
     position: 'absolute',
     top: 0,
+    right: 0,
     bottom: 2,
-    width: '100%',
+    left: 0,
     justifyContent: 'flex-end',
   },
   horizon: {
@@ -72,5 +74,13 @@ const styles = StyleSheet.create({
     bottom: -2,
     width: '100%',
     aspectRatio: 390 / 120,
+  },
+  // Covers the last pixel row, in which antialiasing lets the ridges show through the foreground.
+  bottomEdge: {
+    position: 'absolute',
+    bottom: -1,
+    width: '100%',
+    height: 3,
+    backgroundColor: colors.background,
   },
 });
