@@ -33,7 +33,9 @@ function buildOvernightScenario(): Scenario {
   const cache = generateForecastCache(FLENSBURG, midnight);
   const hours = cache.hours.map(hour => ({
     ...hour,
-    windKmh: Date.parse(hour.time) < midnight ? 40 : 6,
+    ...(Date.parse(hour.time) < midnight
+      ? { windKmh: 40, gustKmh: 55 }
+      : { windKmh: 6, gustKmh: 12 }),
   }));
   return {
     setup: {
