@@ -3,7 +3,7 @@ import type { MultiLineString, MultiPolygon } from 'geojson';
 import { readFileSync } from 'node:fs';
 import { merge, mesh } from 'topojson-client';
 import type * as TopoJson from 'topojson-specification';
-import { TILE_EXTENT } from '../../src/domain/map/placeTiles';
+import { TILE_EXTENT } from '../../src/domain/map/layOutTiles';
 import type { ShapeData, TileLevel } from '../../src/types/map';
 
 interface LevelSource {

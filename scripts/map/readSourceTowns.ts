@@ -31,7 +31,7 @@ const EUROPEAN_ZONE =
 const MIN_POPULATION_OUTSIDE_EUROPE = 15000;
 /** GeoNames gives 0 where the population is unknown. */
 const MIN_POPULATION = 100;
-/** Abandoned, historical and destroyed places. */
+/** Abandoned, historical and destroyed settlements. */
 const UNINHABITED_CODES = ['PPLQ', 'PPLH', 'PPLW'];
 /** A section (PPLX) up to this size is usually an incorporated village, and a larger one a borough. */
 const MAX_SECTION_POPULATION = 5000;

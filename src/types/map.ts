@@ -70,7 +70,7 @@ export interface ShapeData {
 export interface MapData extends TownData, ShapeData {}
 
 /** `x` and `y` are the top left corner, and `scale` is in points per tile unit. */
-export interface PlacedTile extends Point, TileShapes {
+export interface PositionedTile extends Point, TileShapes {
   key: string;
   scale: number;
 }
@@ -97,7 +97,7 @@ export interface DistanceRing extends Circle {
 
 /** Everything to draw, in points from the top left corner of the map. */
 export interface Viewport {
-  tiles: PlacedTile[];
+  tiles: PositionedTile[];
   builtUpAreas: Circle[];
   rings: DistanceRing[];
   labels: TownLabel[];

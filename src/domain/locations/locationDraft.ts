@@ -16,7 +16,7 @@ export interface LocationDraft {
 }
 
 interface DraftContext {
-  data: TownData;
+  mapData: TownData;
   t: Translate;
 }
 
@@ -36,7 +36,7 @@ export function createDraft(
     query: '',
     fields: { lat: '', lon: '' },
     typedName: location?.name ?? null,
-    camera: getCountryCamera(context.data, countryCode),
+    camera: getCountryCamera(context.mapData, countryCode),
   };
   return location ? choosePosition(context, draft, location) : draft;
 }
@@ -115,13 +115,13 @@ function changeField(
   const fields = { ...draft.fields, [axis]: text };
   const position = parseFields(fields);
   const camera = position
-    ? createCloseUpCamera(context.data, position)
+    ? createCloseUpCamera(context.mapData, position)
     : draft.camera;
   return { ...draft, query: '', fields, camera };
 }
 
 function choosePosition(
-  { data, t }: DraftContext,
+  { mapData, t }: DraftContext,
   draft: LocationDraft,
   position: Coordinates,
 ): LocationDraft {
@@ -129,7 +129,7 @@ function choosePosition(
     ...draft,
     query: '',
     fields: formatFields(t, position),
-    camera: createCloseUpCamera(data, position),
+    camera: createCloseUpCamera(mapData, position),
   };
 }
 

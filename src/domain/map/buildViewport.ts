@@ -11,8 +11,8 @@ import type {
 import { createScreenProjection, panCamera } from './camera';
 import { findTownsInArea } from './findTownsInArea';
 import { computeKmPerLonDegree } from './geometry';
-import { haveOverlap, placeLabels } from './placeLabels';
-import { placeTiles } from './placeTiles';
+import { haveOverlap, layOutLabels } from './layOutLabels';
+import { layOutTiles } from './layOutTiles';
 
 /** The canvas extends beyond each edge by this share of the map, which a drag reveals. */
 const CANVAS_MARGIN_RATIO = 0.5;
@@ -39,7 +39,7 @@ export function getCanvasBounds({ width, height }: Size): Rectangle {
 
 /** Lays out the map for `camera`. No label overlaps one of `obstacles`. */
 export function buildViewport(
-  data: MapData,
+  mapData: MapData,
   camera: Camera,
   size: Size,
   obstacles: readonly Rectangle[],
@@ -49,7 +49,7 @@ export function buildViewport(
   const pointsPerKm = size.width / widthKm;
   const projectToScreen = createScreenProjection(camera, size);
 
-  const towns = findCanvasTowns(data, camera, size)
+  const towns = findCanvasTowns(mapData, camera, size)
     .sort((first, second) => second.population - first.population)
     .map(town => ({ town, dot: projectToScreen(town) }));
   const labelCandidates = towns
@@ -58,10 +58,10 @@ export function buildViewport(
   const rings =
     camera.spanDeg > MAX_RING_SPAN_DEG
       ? []
-      : placeRings(size, pointsPerKm, obstacles);
+      : layOutRings(size, pointsPerKm, obstacles);
 
   return {
-    tiles: placeTiles(data, camera, size, canvas),
+    tiles: layOutTiles(mapData, camera, size, canvas),
     builtUpAreas: towns
       .slice(0, MAX_BUILT_UP_AREA_COUNT)
       .map(({ town, dot }) => ({
@@ -69,7 +69,7 @@ export function buildViewport(
         radius: estimateRadiusKm(town) * pointsPerKm,
       })),
     rings,
-    labels: placeLabels(labelCandidates, size, [
+    labels: layOutLabels(labelCandidates, size, [
       ...obstacles,
       ...rings.map(ring => ring.labelBounds),
     ]),
@@ -77,7 +77,7 @@ export function buildViewport(
 }
 
 /** Lowers the population threshold until the canvas has enough towns, or has all of them. */
-function findCanvasTowns(data: MapData, camera: Camera, size: Size): Town[] {
+function findCanvasTowns(mapData: MapData, camera: Camera, size: Size): Town[] {
   const canvas = getCanvasBounds(size);
   const top = panCamera(camera, { x: 0, y: canvas.height / 2 }, size);
   const bottom = panCamera(camera, { x: 0, y: -canvas.height / 2 }, size);
@@ -88,7 +88,11 @@ function findCanvasTowns(data: MapData, camera: Camera, size: Size): Town[] {
   };
   let towns: Town[] = [];
   for (const inhabitantsPerDegree of POPULATION_THRESHOLDS_PER_DEGREE) {
-    towns = findTownsInArea(data, area, inhabitantsPerDegree * camera.spanDeg);
+    towns = findTownsInArea(
+      mapData,
+      area,
+      inhabitantsPerDegree * camera.spanDeg,
+    );
     if (towns.length >= MIN_CANVAS_TOWN_COUNT) {
       break;
     }
@@ -97,7 +101,7 @@ function findCanvasTowns(data: MapData, camera: Camera, size: Size): Town[] {
 }
 
 /** Returns the two largest rings that fit the map and whose labels are clear of `obstacles`. */
-function placeRings(
+function layOutRings(
   size: Size,
   pointsPerKm: number,
   obstacles: readonly Rectangle[],

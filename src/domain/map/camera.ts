@@ -18,18 +18,21 @@ const REMOTE_WIDTH_KM = 480;
 const MIN_VISIBLE_TOWN_COUNT = 8;
 
 /** Shows the country of an ISO 3166-1 alpha-2 `countryCode`, or Europe if the code is unknown. */
-export function getCountryCamera(data: TownData, countryCode: string): Camera {
-  return data.countries[countryCode.toUpperCase()]?.camera ?? EUROPE_CAMERA;
+export function getCountryCamera(
+  mapData: TownData,
+  countryCode: string,
+): Camera {
+  return mapData.countries[countryCode.toUpperCase()]?.camera ?? EUROPE_CAMERA;
 }
 
 /** Shows 30 km around `position`, or more until 8 towns are in view. */
 export function createCloseUpCamera(
-  data: TownData,
+  mapData: TownData,
   position: Coordinates,
 ): Camera {
   const widthKm = CLOSE_UP_WIDTHS_KM.find(
     width =>
-      findTownsInSquare(data, position, width / 2).length >=
+      findTownsInSquare(mapData, position, width / 2).length >=
       MIN_VISIBLE_TOWN_COUNT,
   );
   const { lat, lon } = position;

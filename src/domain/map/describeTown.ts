@@ -13,16 +13,16 @@ const WELL_KNOWN_POPULATION = 100000;
 
 /** Returns what distinguishes `town` from other towns of the same name. */
 export function describeTown(
-  data: TownData,
+  mapData: TownData,
   town: Town,
   language: string,
 ): TownDescription {
-  const region = data.regions[town.regionIndex] ?? '';
-  const countryName = data.countries[region.slice(0, 2)]?.names[language];
+  const region = mapData.regions[town.regionIndex] ?? '';
+  const countryName = mapData.countries[region.slice(0, 2)]?.names[language];
   const minPopulation = Math.max(MIN_REFERENCE_POPULATION, town.population * 2);
   const largerTown =
     town.population < WELL_KNOWN_POPULATION
-      ? findNearestTown(data, town, minPopulation)
+      ? findNearestTown(mapData, town, minPopulation)
       : null;
   return {
     area: [region.slice(2), countryName].filter(Boolean).join(', '),

@@ -14,12 +14,17 @@ const SEARCH_RADII_KM = [10, 30, 100];
 
 /** Returns null if no town of at least `minPopulation` inhabitants is within 100 km. */
 export function findNearestTown(
-  data: TownData,
+  mapData: TownData,
   position: Coordinates,
   minPopulation = 0,
 ): TownOffset | null {
   for (const radiusKm of SEARCH_RADII_KM) {
-    const [nearest] = findTownsInSquare(data, position, radiusKm, minPopulation)
+    const [nearest] = findTownsInSquare(
+      mapData,
+      position,
+      radiusKm,
+      minPopulation,
+    )
       .map(town => ({ town, distanceKm: computeDistanceKm(town, position) }))
       .sort((first, second) => first.distanceKm - second.distanceKm);
     if (nearest && nearest.distanceKm <= radiusKm) {
@@ -34,16 +39,16 @@ export function findNearestTown(
 
 /** Returns the name of the nearest town as a valid location name, or null if there is none. */
 export function proposeLocationName(
-  data: TownData,
+  mapData: TownData,
   position: Coordinates,
 ): string | null {
-  const nearest = findNearestTown(data, position);
+  const nearest = findNearestTown(mapData, position);
   return nearest?.town.name.slice(0, MAX_NAME_LENGTH).trim() ?? null;
 }
 
 /** Returns the towns up to `radiusKm` north, south, east and west of `center`. */
 export function findTownsInSquare(
-  data: TownData,
+  mapData: TownData,
   center: Coordinates,
   radiusKm: number,
   minPopulation = 0,
@@ -51,7 +56,7 @@ export function findTownsInSquare(
   const latRadiusDeg = radiusKm / KM_PER_LAT_DEGREE;
   const lonRadiusDeg = radiusKm / computeKmPerLonDegree(center.lat);
   return findTownsInArea(
-    data,
+    mapData,
     { center, latRadiusDeg, lonRadiusDeg },
     minPopulation,
   );

@@ -18,7 +18,7 @@ const cellCaches = new WeakMap<TownData, Map<number, DecodedCell>>();
 
 /** Returns the towns in `area` that have at least `minPopulation` inhabitants. */
 export function findTownsInArea(
-  data: TownData,
+  mapData: TownData,
   { center, latRadiusDeg, lonRadiusDeg }: Area,
   minPopulation: number,
 ): Town[] {
@@ -30,7 +30,7 @@ export function findTownsInArea(
   const towns: Town[] = [];
   for (let lat = Math.floor(south); lat <= north; lat++) {
     for (let lon = Math.floor(west); lon <= east; lon++) {
-      towns.push(...readCell(data, getCellIndex(lat, lon), minPopulation));
+      towns.push(...readCell(mapData, getCellIndex(lat, lon), minPopulation));
     }
   }
   return towns.filter(town => {
@@ -45,20 +45,20 @@ export function findTownsInArea(
 
 /** Decodes only as far as `minPopulation`, because the records are sorted by population. */
 function readCell(
-  data: TownData,
+  mapData: TownData,
   cellIndex: number,
   minPopulation: number,
 ): Town[] {
-  const text = data.cells[cellIndex];
+  const text = mapData.cells[cellIndex];
   if (text === undefined) {
     return [];
   }
-  const cache = cellCaches.get(data) ?? new Map<number, DecodedCell>();
+  const cache = cellCaches.get(mapData) ?? new Map<number, DecodedCell>();
   const cell = cache.get(cellIndex) ?? {
     records: text.slice(1).split(RECORD_START),
     towns: [],
   };
-  cellCaches.set(data, cache.set(cellIndex, cell));
+  cellCaches.set(mapData, cache.set(cellIndex, cell));
 
   const endIndex = cell.records.findIndex((record, index) => {
     const town = (cell.towns[index] ??= decodeTown(record, cellIndex));

@@ -9,10 +9,10 @@ const MAX_IN_TOWN_DISTANCE_KM = 1;
 /** Returns a text such as "8 km SW of Heinade", or null if no town is within 100 km. */
 export function formatPositionCaption(
   t: Translate,
-  data: TownData,
+  mapData: TownData,
   position: Coordinates,
 ): string | null {
-  const nearest = findNearestTown(data, position);
+  const nearest = findNearestTown(mapData, position);
   if (!nearest) {
     return null;
   }

@@ -26,7 +26,7 @@ interface Match {
 
 export const MIN_QUERY_LENGTH = 2;
 const MAX_RESULT_COUNT = 8;
-const SHORTLIST_LENGTH = 40;
+const MAX_DECODED_COUNT = 40;
 
 // One point equals a tenfold population.
 const WHOLE_NAME_POINTS = 2.5;
@@ -36,7 +36,7 @@ const POINTS_PER_TENFOLD_DISTANCE = -1.5;
 
 /** Returns the best towns for `text`, ranked by match, population and distance from `center`. */
 export function searchTowns(
-  data: TownData,
+  mapData: TownData,
   text: string,
   center: Coordinates,
 ): Town[] {
@@ -44,10 +44,10 @@ export function searchTowns(
   if (!query) {
     return [];
   }
-  // The distance of the cell selects a shortlist, so that only the shortlist is decoded.
+  // Ranking by the distance of the cell first limits the number of records to decode.
   const candidates = [];
-  for (const cellIndex of data.cellIndexes) {
-    const matches = findMatches(data.cells[cellIndex] ?? '', query);
+  for (const cellIndex of mapData.cellIndexes) {
+    const matches = findMatches(mapData.cells[cellIndex] ?? '', query);
     if (matches.length > 0) {
       const cellPoints = computeDistancePoints(
         center,
@@ -58,7 +58,7 @@ export function searchTowns(
       }
     }
   }
-  return selectHighestRanks(candidates, SHORTLIST_LENGTH)
+  return selectHighestRanks(candidates, MAX_DECODED_COUNT)
     .map(({ match, cellIndex }) => {
       const town = decodeTown(match.record, cellIndex);
       return { town, rank: match.points + computeDistancePoints(center, town) };

@@ -35,7 +35,7 @@ export default function LocationEditorSheet({
 }: LocationEditorSheetProps): JSX.Element {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const data = useMapData();
+  const mapData = useMapData();
   const [countryCode] = useState(() => dispatch(getDeviceCountryCode()));
   const [isDirty, setIsDirty] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -62,9 +62,9 @@ export default function LocationEditorSheet({
         title={t(`locations.editor.${location ? 'editTitle' : 'newTitle'}`)}
         onClose={requestClose}
       >
-        {data ? (
+        {mapData ? (
           <LocationForm
-            data={data}
+            mapData={mapData}
             countryCode={countryCode}
             location={location}
             positionError={positionError}

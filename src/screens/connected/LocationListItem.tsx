@@ -18,12 +18,12 @@ export default function LocationListItem(
 ): JSX.Element {
   const { location, isLocked } = props;
   const { t } = useTranslation();
-  const data = useMapData();
+  const mapData = useMapData();
   const caption = useMemo(
     () =>
-      (data && formatPositionCaption(t, data, location)) ??
+      (mapData && formatPositionCaption(t, mapData, location)) ??
       formatCoordinates(t, location),
-    [t, data, location],
+    [t, mapData, location],
   );
   // React yields between the rows of a deferred render, so scoring 20 locations blocks no input.
   const isDeferredRender = useDeferredValue(true, false);

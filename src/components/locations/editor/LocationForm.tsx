@@ -25,7 +25,7 @@ import { useLocationDraft } from './useLocationDraft';
 import { useSectionScroll } from './useSectionScroll';
 
 interface LocationFormProps {
-  data: MapData;
+  mapData: MapData;
   /** The country that the map shows until there is a position. */
   countryCode: string;
   location?: Location;
@@ -37,7 +37,7 @@ interface LocationFormProps {
 }
 
 export default function LocationForm({
-  data,
+  mapData,
   countryCode,
   location,
   positionError,
@@ -49,13 +49,14 @@ export default function LocationForm({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { draft, dispatch, position, name, towns, errors, isDirty } =
-    useLocationDraft(data, countryCode, location);
+    useLocationDraft(mapData, countryCode, location);
   const { scrollRef, measureViewport, measureSection, revealSection } =
     useSectionScroll();
   const devicePosition = useDevicePosition({
     initialError: positionError,
     requestPosition,
-    onPosition: found => dispatch({ type: 'choosePosition', position: found }),
+    onPosition: coordinates =>
+      dispatch({ type: 'choosePosition', position: coordinates }),
   });
   // `saved` disables Save, which stays on screen while the sheet closes.
   const [status, setStatus] = useState<'editing' | 'refused' | 'saved'>(
@@ -113,13 +114,13 @@ export default function LocationForm({
           />
         </View>
         {towns ? (
-          <TownResults data={data} towns={towns} onSelect={chooseTown} />
+          <TownResults mapData={mapData} towns={towns} onSelect={chooseTown} />
         ) : (
           <>
             <PinMap
-              data={data}
+              mapData={mapData}
               camera={draft.camera}
-              isPinPlaced={position !== null}
+              hasPosition={position !== null}
               isLocating={devicePosition.isLocating}
               onCameraChange={camera =>
                 changePosition({ type: 'moveCamera', camera })

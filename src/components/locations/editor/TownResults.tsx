@@ -9,20 +9,20 @@ import Notice from '../../common/Notice';
 import Touchable from '../../common/Touchable';
 
 interface TownResultsProps {
-  data: TownData;
+  mapData: TownData;
   towns: Town[];
   onSelect: (town: Town) => void;
 }
 
 export default function TownResults({
-  data,
+  mapData,
   towns,
   onSelect,
 }: TownResultsProps): JSX.Element {
   const { t, i18n } = useTranslation();
 
   function formatSubtitle(town: Town): string {
-    const { area, largerTownName } = describeTown(data, town, i18n.language);
+    const { area, largerTownName } = describeTown(mapData, town, i18n.language);
     return largerTownName === null
       ? area
       : t('locations.search.areaNearTown', { area, town: largerTownName });

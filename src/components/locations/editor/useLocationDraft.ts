@@ -32,12 +32,12 @@ interface LocationDraftState {
 }
 
 export function useLocationDraft(
-  data: TownData,
+  mapData: TownData,
   countryCode: string,
   location?: Location,
 ): LocationDraftState {
   const { t } = useTranslation();
-  const context = { data, t };
+  const context = { mapData, t };
   const [initialDraft] = useState(() =>
     createDraft(context, countryCode, location),
   );
@@ -54,13 +54,15 @@ export function useLocationDraft(
       ? { lat: location.lat, lon: location.lon }
       : parseFields(draft.fields);
   const name =
-    draft.typedName ?? (position && proposeLocationName(data, position)) ?? '';
+    draft.typedName ??
+    (position && proposeLocationName(mapData, position)) ??
+    '';
   const towns = useMemo(
     () =>
       query.trim().length < MIN_QUERY_LENGTH || isCoordinateInput(query)
         ? null
-        : searchTowns(data, query, camera),
-    [data, query, camera],
+        : searchTowns(mapData, query, camera),
+    [mapData, query, camera],
   );
 
   return {

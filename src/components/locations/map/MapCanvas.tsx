@@ -4,7 +4,7 @@ import { getCanvasBounds } from '../../../domain/map/buildViewport';
 import {
   LABEL_FONT_SIZE,
   MAJOR_LABEL_FONT_SIZE,
-} from '../../../domain/map/placeLabels';
+} from '../../../domain/map/layOutLabels';
 import { colors } from '../../../theme/colors';
 import type { Size, Viewport } from '../../../types/map';
 import MapLabel from './MapLabel';

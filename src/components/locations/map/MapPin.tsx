@@ -12,14 +12,14 @@ interface MapPinProps {
   size: Size;
   rings: DistanceRing[];
   /** False draws an outline, because the centre of the map is not a chosen position yet. */
-  isPlaced: boolean;
+  hasPosition: boolean;
 }
 
 /** The pin and its distance rings, which stay in the centre while the map moves. */
 export default function MapPin({
   size,
   rings,
-  isPlaced,
+  hasPosition,
 }: MapPinProps): JSX.Element {
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
@@ -49,15 +49,15 @@ export default function MapPin({
           <Ellipse rx={7} ry={3} fill={colors.shade} />
           <Path
             d={PIN_PATH}
-            fill={isPlaced ? colors.sun : colors.background}
-            stroke={isPlaced ? colors.background : colors.sun}
+            fill={hasPosition ? colors.sun : colors.background}
+            stroke={hasPosition ? colors.background : colors.sun}
             strokeWidth={1.5}
             strokeLinejoin="round"
           />
           <Circle
             cy={-23}
             r={4.5}
-            fill={isPlaced ? colors.background : colors.sun}
+            fill={hasPosition ? colors.background : colors.sun}
           />
         </G>
       </Svg>

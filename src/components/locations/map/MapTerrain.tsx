@@ -1,10 +1,10 @@
 import type { JSX } from 'react';
 import { G, Path } from 'react-native-svg';
 import { mapColors } from '../../../theme/mapColors';
-import type { Circle, PlacedTile, TileShapes } from '../../../types/map';
+import type { Circle, PositionedTile, TileShapes } from '../../../types/map';
 
 interface MapTerrainProps {
-  tiles: PlacedTile[];
+  tiles: PositionedTile[];
   builtUpAreas: Circle[];
 }
 

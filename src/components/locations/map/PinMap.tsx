@@ -17,14 +17,14 @@ import MapPin from './MapPin';
 const UNMEASURED_SIZE: Size = { width: 0, height: 0 };
 
 interface PinMapProps extends MapControlsProps {
-  data: MapData;
-  isPinPlaced: boolean;
+  mapData: MapData;
+  hasPosition: boolean;
 }
 
 /** An offline map that moves under a fixed pin. */
 export default function PinMap({
-  data,
-  isPinPlaced,
+  mapData,
+  hasPosition,
   ...controlsProps
 }: PinMapProps): JSX.Element {
   const { camera, onCameraChange } = controlsProps;
@@ -34,12 +34,12 @@ export default function PinMap({
   const viewport = useMemo(
     () =>
       size.width > 0
-        ? buildViewport(data, camera, size, listObstacles(size, captionSize))
+        ? buildViewport(mapData, camera, size, listObstacles(size, captionSize))
         : null,
-    [data, camera, size, captionSize],
+    [mapData, camera, size, captionSize],
   );
-  const caption = isPinPlaced
-    ? (formatPositionCaption(t, data, camera) ?? t('locations.map.noTown'))
+  const caption = hasPosition
+    ? (formatPositionCaption(t, mapData, camera) ?? t('locations.map.noTown'))
     : t('locations.map.hint');
 
   return (
@@ -63,7 +63,11 @@ export default function PinMap({
             >
               <MapCanvas viewport={viewport} size={size} />
             </MapGestureLayer>
-            <MapPin size={size} rings={viewport.rings} isPlaced={isPinPlaced} />
+            <MapPin
+              size={size}
+              rings={viewport.rings}
+              hasPosition={hasPosition}
+            />
           </>
         )}
       </View>

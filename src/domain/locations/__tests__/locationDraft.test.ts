@@ -2,7 +2,7 @@ import { t } from '../../../../test/translate';
 import { MAP_DATA } from '../../../data/mapData';
 import { createDraft, reduceDraft, type DraftAction } from '../locationDraft';
 
-const CONTEXT = { data: MAP_DATA, t };
+const CONTEXT = { mapData: MAP_DATA, t };
 
 function applyActions(...actions: DraftAction[]) {
   return actions.reduce(

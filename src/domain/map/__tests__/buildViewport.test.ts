@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { MAP_DATA } from '../../../data/mapData';
 import { buildViewport } from '../buildViewport';
 import { MAX_SPAN_DEG, MIN_SPAN_DEG } from '../camera';
-import { haveOverlap } from '../placeLabels';
+import { haveOverlap } from '../layOutLabels';
 
 const SIZE = { width: 358, height: 300 };
 const SOLLING = { lat: 51.77, lon: 9.58, spanDeg: 0.5 };
@@ -42,7 +42,7 @@ test('draws land outside Europe', () => {
   expect(tiles[0]?.land).toMatch(/^M/);
 });
 
-test('places no label over another label or a control', () => {
+test('no label overlaps another label or a control', () => {
   const control = { x: 300, y: 150, width: 58, height: 150 };
   const cameraArbitrary = fc.record({
     lat: fc.double({ min: 40, max: 60, noNaN: true }),

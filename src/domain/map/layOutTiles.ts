@@ -1,6 +1,6 @@
 import type {
   Camera,
-  PlacedTile,
+  PositionedTile,
   Rectangle,
   ShapeData,
   Size,
@@ -15,29 +15,29 @@ export const TILE_EXTENT = 1024;
 const MAX_DETAILED_SPAN_DEG = 8;
 
 /** Returns the tiles that cover `canvas`, from the detailed level if that covers all of it. */
-export function placeTiles(
-  data: ShapeData,
+export function layOutTiles(
+  mapData: ShapeData,
   camera: Camera,
   size: Size,
   canvas: Rectangle,
-): PlacedTile[] {
+): PositionedTile[] {
   if (camera.spanDeg <= MAX_DETAILED_SPAN_DEG) {
-    const tiles = placeLevel(data.europe, camera, size, canvas);
+    const tiles = layOutLevel(mapData.europe, camera, size, canvas);
     if (tiles.every(tile => tile !== null)) {
       return tiles;
     }
   }
-  return placeLevel(data.world, camera, size, canvas).filter(
+  return layOutLevel(mapData.world, camera, size, canvas).filter(
     tile => tile !== null,
   );
 }
 
-function placeLevel(
+function layOutLevel(
   level: TileLevel,
   camera: Camera,
   size: Size,
   canvas: Rectangle,
-): (PlacedTile | null)[] {
+): (PositionedTile | null)[] {
   const pointsPerDegree = size.width / camera.spanDeg;
   const tileSize = (360 / level.tileCount) * pointsPerDegree;
   const center = projectCoordinates(camera);

@@ -1,6 +1,6 @@
 import type { Point, Rectangle, Size, Town, TownLabel } from '../../types/map';
 
-type Placement = Pick<TownLabel, 'bounds' | 'textOrigin' | 'textAnchor'>;
+type LabelLayout = Pick<TownLabel, 'bounds' | 'textOrigin' | 'textAnchor'>;
 
 export const LABEL_FONT_SIZE = 12;
 export const MAJOR_LABEL_FONT_SIZE = 14;
@@ -20,7 +20,7 @@ const LETTER_WIDTH = 0.58;
  * Labels the towns in the order of `candidates`, right of the dot if possible. A label is left out
  * if it would cross the edge of `size`, an obstacle or an earlier label.
  */
-export function placeLabels(
+export function layOutLabels(
   candidates: readonly { town: Town; dot: Point }[],
   size: Size,
   obstacles: readonly Rectangle[],
@@ -33,14 +33,14 @@ export function placeLabels(
       town.population >= MIN_MAJOR_POPULATION;
     const fontSize = isMajor ? MAJOR_LABEL_FONT_SIZE : LABEL_FONT_SIZE;
     const textWidth = estimateTextWidth(town.name) * fontSize;
-    const placement = listPlacements(dot, textWidth).find(
+    const layout = listLabelLayouts(dot, textWidth).find(
       ({ bounds }) =>
         isInside(bounds, size) &&
         !occupied.some(other => haveOverlap(bounds, other)),
     );
-    if (placement) {
-      labels.push({ town, dot, isMajor, ...placement });
-      occupied.push(placement.bounds);
+    if (layout) {
+      labels.push({ town, dot, isMajor, ...layout });
+      occupied.push(layout.bounds);
     }
     if (labels.length === MAX_LABEL_COUNT) {
       break;
@@ -68,8 +68,8 @@ function estimateTextWidth(text: string): number {
   );
 }
 
-/** Returns the placements right of, left of, above and below the dot. */
-function listPlacements({ x, y }: Point, textWidth: number): Placement[] {
+/** Returns the layouts right of, left of, above and below the dot. */
+function listLabelLayouts({ x, y }: Point, textWidth: number): LabelLayout[] {
   const width = textWidth + 2 * LABEL_OFFSET;
   const beside = { y: y - LABEL_HEIGHT / 2, width, height: LABEL_HEIGHT };
   const stacked = {
