@@ -30,11 +30,12 @@ const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/[‘’′´`]/g, "'"],
   [/[“”„″]|''/g, '"'],
   [/[()[\]{}<>\s]+/g, ' '],
+  [/^ ?(?:coordinates|koordinaten|gps|position):?/, ''],
   [/\b(?:latitude|lat|breitengrad|breite)(?: ?[:=])?/g, 'lat'],
   [/\b(?:longitude|long?|lng|längengrad|länge)(?: ?[:=])?/g, 'lon'],
   [/north|nord/g, 'n'],
   [/south|süd/g, 's'],
-  [/east|ost/g, 'e'],
+  [/east|ost|[öø]/g, 'e'],
   [/west/g, 'w'],
 ];
 

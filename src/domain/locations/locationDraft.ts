@@ -6,13 +6,18 @@ import type { Axis } from './coordinateError';
 import { formatCoordinateField } from './formatCoordinates';
 import { parseCoordinateField, parseCoordinates } from './parseCoordinates';
 
-/** The state of the location editor. The fields are empty until the user chooses a position. */
-export interface LocationDraft {
-  query: string;
+interface PositionState {
+  /** Empty until the user chooses a position. */
   fields: Record<Axis, string>;
+  camera: Camera;
+}
+
+/** The state of the location editor. */
+export interface LocationDraft extends PositionState {
+  query: string;
+  stateBeforeQuery?: PositionState;
   /** Null while the name follows the nearest town. */
   typedName: string | null;
-  camera: Camera;
 }
 
 interface DraftContext {
@@ -94,10 +99,17 @@ function changeQuery(
   draft: LocationDraft,
   query: string,
 ): LocationDraft {
+  const { fields, camera } = draft;
+  const stateBeforeQuery =
+    draft.query === '' ? { fields, camera } : draft.stateBeforeQuery;
+  // Deleting `53, 10` by character passes through `53, 1`, which the user never chose.
+  if (query === '' && 'error' in parseCoordinates(draft.query)) {
+    return { ...draft, ...stateBeforeQuery, query };
+  }
   const position = parseCoordinates(query);
-  return 'error' in position
-    ? { ...draft, query }
-    : { ...choosePosition(context, draft, position), query };
+  const nextDraft =
+    'error' in position ? draft : choosePosition(context, draft, position);
+  return { ...nextDraft, query, stateBeforeQuery };
 }
 
 function changeField(
@@ -106,10 +118,11 @@ function changeField(
   axis: Axis,
   text: string,
 ): LocationDraft {
-  // A pasted pair fills both fields. A typed `51 4` must not, because it can become `51 46 N`.
+  // A pasted pair fills both fields, unless it can be degrees and minutes, as in `51 46.2`.
   const isPasted = text.length > draft.fields[axis].length + 1;
+  const canBeOneAngle = /^-?\d+ [\d.,]+$/.test(text.trim());
   const pair = parseCoordinates(text);
-  if (isPasted && !('error' in pair)) {
+  if (isPasted && !canBeOneAngle && !('error' in pair)) {
     return choosePosition(context, draft, pair);
   }
   const fields = { ...draft.fields, [axis]: text };

@@ -3,16 +3,20 @@ const PAIR = `${NUMBER},[ +]?${NUMBER}`;
 
 /** In order of precedence: a link can hold both a marker and the centre of the view. */
 const LINK_PATTERNS = [
-  `!3d${NUMBER}!4d${NUMBER}`,
+  // Google Maps lists the marker of an earlier search before the selected one.
+  `!3d${NUMBER}!4d${NUMBER}(?!.*!3d)`,
   `[?&]mlat=${NUMBER}&mlon=${NUMBER}`,
   `[?&](?:q|query|coordinate|destination|daddr)=(?:loc:)?${PAIR}(?!,)`,
   `/(?:place|search)/${PAIR}(?!,)`,
   `[?&]ll=${PAIR}(?!,)`,
-  `@${PAIR}`,
+  String.raw`@${PAIR}(?!,\d+,)`,
   String.raw`#map=\d{1,2}/${NUMBER}/${NUMBER}`,
   // In `geo:0,0?q=Kassel`, the pair is a placeholder.
-  String.raw`geo: ?(?!0,0\?q=)${PAIR}(?!,\d+,)`,
-].map(pattern => new RegExp(String.raw`${pattern}(?!\.?\d)`));
+  String.raw`geo: ?(?![0.]+,[0.]+\?.*q=)${PAIR}(?!,\d+,)`,
+].map(pattern => new RegExp(String.raw`${pattern}(?!\.?\d|\+?w\b)`));
+
+/** Yandex writes the longitude first, and the centre of a route is not its destination. */
+const UNSUPPORTED_LINK_PATTERN = /\byandex\.|\/maps\/dir\/[^?]/;
 
 export function containsLink(text: string): boolean {
   return /:\/\/|\bgeo:|\bwww\.|\.[a-z]{2,3}\//i.test(text);
@@ -23,6 +27,9 @@ export function extractLinkPair(link: string): string | null {
   const decodedLink = link
     .toLowerCase()
     .replace(/%[2-7][0-9a-f]/g, decodeURIComponent);
+  if (UNSUPPORTED_LINK_PATTERN.test(decodedLink)) {
+    return null;
+  }
   for (const pattern of LINK_PATTERNS) {
     const match = pattern.exec(decodedLink);
     if (match) {

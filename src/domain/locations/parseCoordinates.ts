@@ -45,10 +45,13 @@ export function parseCoordinateField(
   return angle ? convertAngle(angle, axis) : UNSUPPORTED;
 }
 
-/** Distinguishes an attempt at coordinates, valid or not, from a town name. */
+/** Distinguishes an attempt at coordinates, valid or not, from a town name or a postcode. */
 export function isCoordinateInput(text: string): boolean {
-  const startsWithWord = /^[^\d\s]{4}/.test(normalizeNotation(text));
-  return containsLink(text) || (/\d/.test(text) && !startsWithWord);
+  const numberCount = text.match(/\d+/g)?.length ?? 0;
+  const words = normalizeNotation(text).match(/[a-z]{3,}/g) ?? [];
+  const hasName = words.some(word => word !== 'lat' && word !== 'lon');
+  const isOneAngle = numberCount === 1 && !hasName && !/\d{4}/.test(text);
+  return containsLink(text) || numberCount > 1 || isOneAngle;
 }
 
 function validateLength(notation: string): CoordinateFailure | null {

@@ -34,8 +34,24 @@ const WHOLE_WORD_POINTS = 1.25;
 const NAME_PREFIX_POINTS = 0.75;
 const POINTS_PER_TENFOLD_DISTANCE = -1.5;
 
+/** A postcode, a region or country after a comma, and prepositions that a town's name can lack. */
+const OPTIONAL_PARTS_PATTERN =
+  /(?:\b[a-z]{1,2}-)?\d+|,.*| (?:am|an der|im|in)(?= )/gi;
+
 /** Returns the best towns for `text`, ranked by match, population and distance from `center`. */
 export function searchTowns(
+  mapData: TownData,
+  text: string,
+  center: Coordinates,
+): Town[] {
+  const towns = rankTowns(mapData, text, center);
+  const shortText = text.replace(OPTIONAL_PARTS_PATTERN, '');
+  return towns.length === 0 && shortText !== text
+    ? rankTowns(mapData, shortText, center)
+    : towns;
+}
+
+function rankTowns(
   mapData: TownData,
   text: string,
   center: Coordinates,

@@ -28,6 +28,34 @@ test('degrees and minutes typed into one field stay in it', () => {
   expect(draft.fields).toEqual({ lat: '51 4', lon: '' });
 });
 
+test('degrees and minutes pasted into one field stay in it', () => {
+  const draft = applyActions({
+    type: 'changeField',
+    axis: 'lat',
+    text: '51 46.2',
+  });
+  expect(draft.fields).toEqual({ lat: '51 46.2', lon: '' });
+});
+
+test('deleting coordinates by character restores the earlier position', () => {
+  const draft = applyActions(
+    { type: 'choosePosition', position: { lat: 51.77, lon: 9.58 } },
+    { type: 'changeQuery', text: '53, 10' },
+    { type: 'changeQuery', text: '53, 1' },
+    { type: 'changeQuery', text: '5' },
+    { type: 'changeQuery', text: '' },
+  );
+  expect(draft.fields).toEqual({ lat: '51.77', lon: '9.58' });
+});
+
+test('clearing valid coordinates at once keeps their position', () => {
+  const draft = applyActions(
+    { type: 'changeQuery', text: '53, 10' },
+    { type: 'changeQuery', text: '' },
+  );
+  expect(draft.fields).toEqual({ lat: '53', lon: '10' });
+});
+
 test('a drag replaces pasted coordinates', () => {
   const draft = applyActions(
     { type: 'changeQuery', text: '51.77, 9.58' },

@@ -6,7 +6,9 @@ import { parseCoordinateField, parseCoordinates } from '../parseCoordinates';
 
 // A multiple of 0.001° is exact in each notation: it is 0.06′ and 3.6″.
 const createDegreesArbitrary = (limit: number) =>
-  fc.integer({ min: -limit * 1000, max: limit * 1000 }).map(n => n / 1000);
+  fc
+    .integer({ min: -limit * 1000, max: limit * 1000 })
+    .map(value => value / 1000);
 const coordinatesArbitrary = fc.record({
   lat: createDegreesArbitrary(90),
   lon: createDegreesArbitrary(180),

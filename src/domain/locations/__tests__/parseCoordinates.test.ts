@@ -22,7 +22,11 @@ describe('parseCoordinates', () => {
     'N51.77E9.58',
     '51,77° N, 9,58° O',
     '51,77 Nord 9,58 Ost',
+    '51,77° N, 9,58° Ö',
+    '51,77° N, 9,58° Ø',
     '9.58E 51.77N',
+    'Koordinaten: 51° 46′ 12″ N, 9° 34′ 48″ O',
+    'GPS 51.77, 9.58',
     'Lat: 51.77, Lng: 9.58',
     'lon=9.58 lat=51.77',
     'Breite 51,77 Länge 9,58',
@@ -44,6 +48,8 @@ describe('parseCoordinates', () => {
     'https://maps.google.com/?q=51.77,9.58',
     'https://www.google.com/maps/search/?api=1&query=51.77%2C9.58',
     'https://www.google.com/maps/place/X/@51.7,9.5,12z/data=!3d51.77!4d9.58',
+    'https://www.google.com/maps/place/X/data=!3d51.31!4d9.47!3m5!3d51.77!4d9.58',
+    'https://www.google.com/maps/dir/?api=1&destination=51.77,9.58',
     'https://maps.apple.com/?ll=51.77,9.58&q=Pin',
     'https://www.openstreetmap.org/#map=15/51.77/9.58',
     'https://www.openstreetmap.org/?mlat=51.77&mlon=9.58#map=9/51/9',
@@ -95,6 +101,14 @@ describe('parseCoordinates', () => {
     ['https://maps.google.com/?q=51,77,9,58', 'unsupported'],
     ['geo:51,77,9,58', 'unsupported'],
     ['geo:0,0?q=Kassel', 'unsupported'],
+    ['geo:0.0,0.0?z=3&q=Kassel', 'unsupported'],
+    ['https://www.google.com/maps/@51,77,9,58', 'unsupported'],
+    ['https://maps.google.com/?q=51.77,9.58W', 'unsupported'],
+    [
+      'https://www.google.com/maps/dir/Berlin/Uslar/@52.1,11.5,8z',
+      'unsupported',
+    ],
+    ['https://yandex.com/maps/?ll=9.58,51.77', 'unsupported'],
   ])('refuses %j as %s', (text, kind) => {
     expect(parseCoordinates(text)).toEqual({ error: { kind } });
   });
@@ -133,17 +147,25 @@ describe('parseCoordinateField', () => {
 });
 
 describe('isCoordinateInput', () => {
-  test.each(['51', 'N 51° 46', 'Latitude: 51', 'maps.app.goo.gl/abc'])(
-    'is true for %j',
-    text => {
-      expect(isCoordinateInput(text)).toBe(true);
-    },
-  );
+  test.each([
+    '51',
+    'N 51° 46',
+    'Latitude: 51',
+    'Hochsitz 51.77, 9.58',
+    'maps.app.goo.gl/abc',
+  ])('is true for %j', text => {
+    expect(isCoordinateInput(text)).toBe(true);
+  });
 
-  test.each(['Kassel', 'St. Gallen', 'Biel/Bienne', 'Lyon 03'])(
-    'is false for %j',
-    text => {
-      expect(isCoordinateInput(text)).toBe(false);
-    },
-  );
+  test.each([
+    'Kassel',
+    'St. Gallen',
+    'Biel/Bienne',
+    'Lyon 03',
+    '37603 Holzminden',
+    'Ulm 89073',
+    '37603',
+  ])('is false for %j', text => {
+    expect(isCoordinateInput(text)).toBe(false);
+  });
 });

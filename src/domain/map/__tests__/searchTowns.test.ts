@@ -20,6 +20,10 @@ test.each([
   ['frankfurt main', 'Frankfurt am Main'],
   ['pyrmont', 'Bad Pyrmont'],
   ['holzm', 'Holzminden'],
+  ['D-37603 Holzminden', 'Holzminden'],
+  ['Uslar, Niedersachsen', 'Uslar'],
+  ['Neustadt, Hessen', 'Neustadt (Hessen)'],
+  ['Frankfurt an der Oder', 'Frankfurt (Oder)'],
 ])('finds %j as %s first', (query, expectedName) => {
   expect(searchTowns(MAP_DATA, query, SOLLING)[0]?.name).toBe(expectedName);
 });
