@@ -23,7 +23,11 @@ export const CREDIT_GROUPS = [
         license: 'ccBy',
         url: 'https://doi.org/10.57750/yfm2-5f45',
       },
-      { id: 'antwerp', license: 'cc0', url: 'https://doi.org/10.15468/pequ4z' },
+      {
+        id: 'antwerp',
+        license: 'cc0',
+        url: 'https://ipt.inbo.be/resource?r=muntjac_antwerp',
+      },
       {
         id: 'boeblingen',
         license: 'ccBy',

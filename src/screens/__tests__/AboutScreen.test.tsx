@@ -38,6 +38,10 @@ test('uses German on a German device', async () => {
 
 test.each([
   ['GeoNames, Source', 'https://www.geonames.org/'],
+  [
+    'Antwerp, Belgium, Source',
+    'https://ipt.inbo.be/resource?r=muntjac_antwerp',
+  ],
   ['GeoNames, CC BY 4.0', 'https://creativecommons.org/licenses/by/4.0/'],
 ])('the link "%s" opens %s', async (name, expectedUrl) => {
   const device = await openPageOffline('Data sources');

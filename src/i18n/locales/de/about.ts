@@ -12,15 +12,15 @@ export const about: Texts['about'] = {
     range: '{{min}} bis {{max}}',
     factor: {
       twilight:
-        'Zählt am meisten bis zu einer Stunde um Sonnenauf- und -untergang, je nachdem, wie aktiv die Wildart dann ist.',
+        'Zählt am meisten in der Stunde vor und nach Sonnenauf- und -untergang, je nachdem, wie aktiv die Wildart dann ist.',
       wind: 'Ruhige Luft bringt Punkte. Je stärker der Wind, desto mehr kostet er.',
       precipitation:
-        'Regen und Schnee kosten Punkte. Leichter Niesel nach Regen bringt welche.',
+        'Regen und Schnee kosten Punkte. Leichtes Nieseln nach Regen bringt ein paar dazu.',
       pressure:
-        'Über drei Stunden stabil oder steigend bringt Punkte. Rasches Fallen kostet sie.',
+        'Bleibt der Luftdruck drei Stunden stabil oder steigt er, gibt es Punkte. Fällt er rasch, gibt es Abzug.',
       temperature:
-        'Kühler als zur Jahreszeit üblich bringt Punkte. Wärmer kostet sie.',
-      moon: 'Bei nachtaktivem Wild bringt heller Mond Punkte, eine dunkle Nacht kostet sie.',
+        'Ist es kühler als zur Jahreszeit üblich, gibt es Punkte. Ist es wärmer, gibt es Abzug.',
+      moon: 'Bei nachtaktivem Wild bringt heller Mond Punkte, eine dunkle Nacht kostet Punkte. Im allgemeinen Wert zählt der Mond zur Hälfte.',
       solunar:
         'Einige Punkte in der Hauptzeit, weniger in der Nebenzeit. Wissenschaftlich nicht belegt.',
       season:
@@ -81,23 +81,23 @@ export const about: Texts['about'] = {
     },
     solunar: {
       title: 'Solunar ist nicht belegt',
-      text: 'Es ist ein kleiner Faktor unter mehreren und kein wissenschaftlich belegter Hinweis auf Aktivität.',
+      text: 'Die Solunarzeiten sind ein kleiner Faktor unter mehreren und kein wissenschaftlich belegter Hinweis auf Aktivität.',
     },
     storage: {
       title: 'Auf deinem Handy',
-      text: 'Reviere, Einstellungen, Vorhersagen, letzte Mitteilungen und dein Abo-Status liegen auf deinem Handy. Dessen Backup kann sie enthalten.',
+      text: 'Reviere, Einstellungen, Vorhersagen, letzte Mitteilungen, dein Abo-Status und eine zufällige Kaufkennung liegen auf deinem Handy. Ein Backup deines Handys kann sie enthalten.',
     },
     position: {
       title: 'Dein Standort',
-      text: 'Er wird nur abgefragt, wenn du damit ein Revier setzt, nie im Hintergrund. Karte und Ortssuche arbeiten offline.',
+      text: 'Er wird nur abgefragt, wenn du damit ein Revier anlegst oder verschiebst, nie im Hintergrund. Karte und Ortssuche arbeiten offline.',
     },
     weather: {
       title: 'Wetterabfragen',
-      text: 'Open-Meteo erhält die Koordinaten eines Reviers, auf etwa 1\u00A0km gerundet, und sieht deine IP-Adresse. Den Namen erhält es nie. Vorhersagen laden auch im Hintergrund.',
+      text: 'Open-Meteo erhält die Koordinaten eines Reviers, auf etwa 1\u00A0km gerundet, und sieht deine IP-Adresse. Der Name des Reviers wird nie übertragen. Vorhersagen werden auch im Hintergrund geladen.',
     },
     purchases: {
       title: 'Käufe',
-      text: 'Dein App-Store wickelt die Zahlung ab. Highseat übergibt ihm eine zufällige Kaufkennung und sieht weder deinen Namen noch Zahlungsdaten.',
+      text: 'Dein App-Store wickelt die Zahlung ab. Highseat übergibt ihm die Kaufkennung und sieht weder deinen Namen noch Zahlungsdaten.',
     },
     alerts: {
       title: 'Mitteilungen und Widgets',

@@ -18,7 +18,7 @@ export const about = {
         'Steady or rising over three hours adds points. A fast fall costs them.',
       temperature:
         'Cooler than usual for the season adds points. Warmer costs them.',
-      moon: 'For night-active species, a bright moon adds points and a dark night costs them.',
+      moon: 'For night-active species, a bright moon adds points and a dark night costs them. The general score counts half.',
       solunar:
         'A few points in a major period, fewer in a minor one. Not scientifically proven.',
       season:
@@ -83,7 +83,7 @@ export const about = {
     },
     storage: {
       title: 'On your phone',
-      text: 'Hunting grounds, settings, forecasts, recent alerts and your subscription status are stored on your phone. A backup of your phone may include them.',
+      text: 'Hunting grounds, settings, forecasts, recent alerts, your subscription status and a random purchase identifier are stored on your phone. A backup of your phone may include them.',
     },
     position: {
       title: 'Your position',
@@ -95,7 +95,7 @@ export const about = {
     },
     purchases: {
       title: 'Purchases',
-      text: 'Your app store handles the payment. Highseat gives it a random purchase identifier, and never sees your name or payment details.',
+      text: 'Your app store handles the payment. Highseat gives it the purchase identifier, and never sees your name or payment details.',
     },
     alerts: {
       title: 'Alerts and widgets',
