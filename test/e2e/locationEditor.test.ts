@@ -20,6 +20,7 @@ async function dragMap(page: Page, distanceY: number): Promise<void> {
   await dragByTouch(page, center, { ...center, y: center.y + distanceY });
 }
 
+/** Lifts one finger while the other still moves, as on a real screen. */
 async function pinchMapOpen(page: Page): Promise<void> {
   const { x, y } = await findMapCenter(page);
   const session = await page.context().newCDPSession(page);
@@ -30,6 +31,16 @@ async function pinchMapOpen(page: Page): Promise<void> {
         { id: 0, x: x - offset, y },
         { id: 1, x: x + offset, y },
       ],
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [{ id: 1, x: x + 110, y }],
+  });
+  for (const offset of [115, 120, 125]) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: [{ id: 0, x: x - offset, y }],
     });
   }
   await session.send('Input.dispatchTouchEvent', {

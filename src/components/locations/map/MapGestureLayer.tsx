@@ -53,13 +53,10 @@ export default function MapGestureLayer({
   const pan = Gesture.Pan()
     .minDistance(MIN_DRAG_DISTANCE)
     .onChange(({ changeX, changeY, numberOfPointers }) => {
-      // A pinch zooms around the pin and does not move it.
-      if (numberOfPointers === 1) {
+      // A pinch zooms around the pin and does not move it, even if one finger lifts late.
+      if (numberOfPointers === 1 && scale.get() === 1) {
         const { x, y } = translation.get();
-        translation.set({
-          x: x + changeX / scale.get(),
-          y: y + changeY / scale.get(),
-        });
+        translation.set({ x: x + changeX, y: y + changeY });
       }
     })
     // The pan is finalized when the last finger lifts, also after a pinch alone.
