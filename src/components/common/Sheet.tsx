@@ -9,11 +9,12 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors } from '../../theme/colors';
-import { radii, spacing } from '../../theme/layout';
+import { spacing } from '../../theme/layout';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import { DismissingBackdrop, InertBackdrop } from './SheetBackdrop';
+import SheetBackground from './SheetBackground';
+import SheetHandle from './SheetHandle';
 import { useSheetStackEntry } from './SheetStackContext';
 import { useUiServices } from './UiServicesContext';
 
@@ -26,7 +27,7 @@ interface SheetProps {
    * `form` has the full height, leaves scrolling to its content, and closes only when it is unmounted.
    */
   variant?: 'menu' | 'form';
-  /** Called for the close button, Android's back button and a dismissal by gesture. */
+  /** Called for the close button, Android's back button, VoiceOver's escape and a dismissal by gesture. */
   onClose: () => void;
   children: ReactNode;
 }
@@ -77,6 +78,8 @@ export default function Sheet({
     <BottomSheetModal
       ref={sheetRef}
       accessible={false}
+      accessibilityLabel={null}
+      accessibilityRole={null}
       stackBehavior="push"
       topInset={insets.top + spacing.gap}
       snapPoints={isMenu ? undefined : FULL_HEIGHT_SNAP_POINTS}
@@ -86,14 +89,15 @@ export default function Sheet({
       keyboardBehavior={isMenu ? 'interactive' : 'extend'}
       keyboardBlurBehavior="restore"
       backdropComponent={isMenu ? DismissingBackdrop : InertBackdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       onDismiss={handleDismiss}
     >
       {isMenu ? (
         <BottomSheetScrollView
           aria-hidden={isCovered}
           keyboardShouldPersistTaps="handled"
+          onAccessibilityEscape={onClose}
         >
           {header}
           <View
@@ -106,7 +110,11 @@ export default function Sheet({
           </View>
         </BottomSheetScrollView>
       ) : (
-        <View aria-hidden={isCovered} style={styles.form}>
+        <View
+          aria-hidden={isCovered}
+          style={styles.form}
+          onAccessibilityEscape={onClose}
+        >
           {header}
           {children}
         </View>
@@ -116,8 +124,6 @@ export default function Sheet({
 }
 
 const styles = StyleSheet.create({
-  background: { backgroundColor: colors.surface, borderRadius: radii.sheet },
-  handle: { width: 40, backgroundColor: colors.textCaption },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -6,6 +6,8 @@ import type { JSX } from 'react';
 
 const BACKDROP_OPTIONS = {
   accessible: false,
+  accessibilityLabel: null,
+  accessibilityRole: null,
   appearsOnIndex: 0,
   disappearsOnIndex: -1,
   opacity: 0.65,

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import type { FakeDevice } from '../../../dev/fakes/createFakeDevice';
 import { readStoredSlice } from '../../../test/createTestStore';
 import {
@@ -98,6 +99,14 @@ describe('saving', () => {
     expect(readAddedLocations(device)).toEqual([]);
   });
 
+  test('announces a refusal to screen readers', async () => {
+    await openEditor();
+    await typeText('Latitude', '91');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Latitude must be between −90 and 90, not 91.',
+    );
+  });
+
   test('refuses the valid prefix of invalid coordinates', async () => {
     const device = await openEditor();
     await typeText(SEARCH_LABEL, '51.77, 19');
@@ -124,6 +133,14 @@ describe('closing', () => {
   test('closes an untouched editor with the back button', async () => {
     const device = await openEditor();
     await performAction(() => device.backPresses.emit());
+    expect(screen.queryByText('New hunting ground')).not.toBeOnTheScreen();
+  });
+
+  test("closes an untouched editor with VoiceOver's escape gesture", async () => {
+    await openEditor();
+    await performAction(() =>
+      fireEvent(screen.getByText('New hunting ground'), 'accessibilityEscape'),
+    );
     expect(screen.queryByText('New hunting ground')).not.toBeOnTheScreen();
   });
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { generateLocations } from '../../../dev/generateLocations';
 import { HARZ, SOLLING } from '../../../dev/sampleData';
 import { readStoredSlice } from '../../../test/createTestStore';
 import {
@@ -10,6 +11,11 @@ import { pressControl, renderApp, typeText } from '../../../test/renderApp';
 
 const EXPIRED_SETUP = { locations: [SOLLING, HARZ] };
 const PREMIUM_SETUP = { ...EXPIRED_SETUP, isPremium: true };
+const FULL_LIST_SETUP = {
+  isPremium: true,
+  locations: generateLocations(20),
+  weatherMode: 'offline',
+} as const;
 
 describe('list', () => {
   test('shows the nearest town and the score of a location', async () => {
@@ -34,12 +40,13 @@ describe('list', () => {
     expect(screen.getByLabelText(/now Harz Edge/)).toBeOnTheScreen();
   });
 
+  test('lists all of 20 locations', async () => {
+    await openLocations(FULL_LIST_SETUP);
+    expect(screen.getAllByLabelText(/^Options for/)).toHaveLength(20);
+  });
+
   test('replaces the add button with a message at 20 locations', async () => {
-    const locations = Array.from({ length: 20 }, (_, index) => ({
-      ...SOLLING,
-      id: String(index),
-    }));
-    await openLocations({ isPremium: true, locations, weatherMode: 'offline' });
+    await openLocations(FULL_LIST_SETUP);
     expect(screen.getByText(/limit of 20 hunting grounds/)).toBeOnTheScreen();
     expect(screen.queryByText('Add a hunting ground')).not.toBeOnTheScreen();
   });
@@ -65,6 +72,12 @@ describe('menu', () => {
     expect(readStoredSlice(device, 'locations')).toMatchObject([
       { name: 'Solling North', lat: 53, lon: 10 },
     ]);
+  });
+
+  test("exposes none of the sheet library's labels", async () => {
+    await openLocations();
+    await pressControl('Options for Solling North');
+    expect(screen.queryAllByLabelText(/bottom sheet/i)).toHaveLength(0);
   });
 
   test('sets the default', async () => {

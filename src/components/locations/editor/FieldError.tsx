@@ -1,5 +1,5 @@
-import type { JSX } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type JSX } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import IconText from '../../common/IconText';
 
 interface FieldErrorProps {
@@ -7,8 +7,13 @@ interface FieldErrorProps {
 }
 
 export default function FieldError({ message }: FieldErrorProps): JSX.Element {
+  // VoiceOver has no live regions.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   return (
-    <View accessible role="alert" aria-live="polite" style={styles.error}>
+    <View accessible role="alert" style={styles.error}>
       <IconText
         icon="alert-circle-outline"
         text={message}
