@@ -1,14 +1,20 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { loadMapData } from '../domain/map/loadMapData';
 import type { MapData } from '../types/map';
 
+/** Lets a component that mounts after the first load skip its loading state. */
+let cachedMapData: MapData | null = null;
+
 /** Returns null until the bundled map data has been evaluated. */
 export function useMapData(): MapData | null {
   const { showBoundary } = useErrorBoundary();
-  const [data, setData] = useState<MapData | null>(null);
+  const [mapData, setMapData] = useState(cachedMapData);
   useEffect(() => {
-    loadMapData().then(setData, showBoundary);
+    loadMapData().then(loadedMapData => {
+      cachedMapData = loadedMapData;
+      startTransition(() => setMapData(loadedMapData));
+    }, showBoundary);
   }, [showBoundary]);
-  return data;
+  return mapData;
 }

@@ -7,6 +7,7 @@ import ScreenLayout from '../components/common/ScreenLayout';
 import StackHeader from '../components/common/StackHeader';
 import { MAX_LOCATION_COUNT } from '../domain/locations/limits';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
+import { useDeferredLocations } from '../hooks/useDeferredLocations';
 import type { RootScreenProps } from '../navigation/routes';
 import { navigateToToday } from '../navigation/useAppNavigation';
 import { selectAccess } from '../store/selectors/access';
@@ -23,6 +24,7 @@ export default function LocationsScreen({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const locations = useAppSelector(state => state.locations);
+  const renderedLocations = useDeferredLocations(locations);
   const access = useAppSelector(selectAccess);
   const [menuLocation, setMenuLocation] = useState<Location | null>(null);
 
@@ -69,7 +71,7 @@ export default function LocationsScreen({
 
   return (
     <ScreenLayout header={header} footer={footer}>
-      {locations.map(location => (
+      {renderedLocations.map(location => (
         <LocationListItem
           key={location.id}
           location={location}

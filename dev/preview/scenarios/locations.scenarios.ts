@@ -1,10 +1,7 @@
 import { MAX_LOCATION_COUNT } from '../../../src/domain/locations/limits';
-import { waitForDelay } from '../../fakes/waitForDelay';
+import { generateLocations } from '../../generateLocations';
 import { ELBE, HARZ, LONGEST_NAME, SOLLING } from '../../sampleData';
 import type { ScenarioContext, Scenarios } from './types';
-
-/** The sheet's close button learns of a change in the form two renders later. */
-const RENDER_DELAY_MS = 300;
 
 const locations = [SOLLING, HARZ, { ...ELBE, name: LONGEST_NAME }];
 const PREMIUM_SETUP = { isPremium: true, locations };
@@ -48,12 +45,7 @@ export const scenarios: Scenarios = {
   'locations-limit': {
     setup: {
       isPremium: true,
-      locations: Array.from({ length: MAX_LOCATION_COUNT }, (_, index) => ({
-        ...SOLLING,
-        id: `location-${index}`,
-        name: `High seat ${index + 1}`,
-        lat: SOLLING.lat - index * 0.2,
-      })),
+      locations: generateLocations(MAX_LOCATION_COUNT),
     },
     runSteps: openList,
   },
@@ -129,7 +121,6 @@ export const scenarios: Scenarios = {
     async runSteps(context) {
       await openEditor(context);
       await context.typeText(context.t('locations.editor.name'), LONGEST_NAME);
-      await waitForDelay(RENDER_DELAY_MS);
       await context.pressControl(context.t('common.close'));
     },
   },

@@ -1,4 +1,4 @@
-import { useState, type JSX } from 'react';
+import { useRef, useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Keyboard, StyleSheet } from 'react-native';
 import ConfirmSheet from '../../components/common/ConfirmSheet';
@@ -37,12 +37,13 @@ export default function LocationEditorSheet({
   const dispatch = useAppDispatch();
   const mapData = useMapData();
   const [countryCode] = useState(() => dispatch(getDeviceCountryCode()));
-  const [isDirty, setIsDirty] = useState(false);
+  // State would render the sheet and the form again on the first keystroke.
+  const isDirtyRef = useRef(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   function requestClose(): void {
     Keyboard.dismiss();
-    if (isDirty) {
+    if (isDirtyRef.current) {
       setIsConfirmingDiscard(true);
     } else {
       onClose();
@@ -70,7 +71,9 @@ export default function LocationEditorSheet({
             positionError={positionError}
             requestPosition={() => dispatch(requestPosition())}
             onOpenSettings={() => void dispatch(openSystemSettings())}
-            onDirtyChange={setIsDirty}
+            onDirtyChange={isDirty => {
+              isDirtyRef.current = isDirty;
+            }}
             onSave={saveLocation}
           />
         ) : (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../components/common/Button';
 import Sheet from '../../components/common/Sheet';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useDeferredLocations } from '../../hooks/useDeferredLocations';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { selectAccess } from '../../store/selectors/access';
 import { selectVisibleLocation } from '../../store/selectors/selection';
@@ -20,6 +21,7 @@ export default function LocationSwitcherSheet({
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { locations } = useAppSelector(selectAccess);
+  const renderedLocations = useDeferredLocations(locations);
   const visibleLocation = useAppSelector(selectVisibleLocation);
 
   function showLocation(locationId: string): void {
@@ -34,7 +36,7 @@ export default function LocationSwitcherSheet({
 
   return (
     <Sheet title={t('common.screen.locations')} onClose={onClose}>
-      {locations.map(location => (
+      {renderedLocations.map(location => (
         <LocationListItem
           key={location.id}
           location={location}

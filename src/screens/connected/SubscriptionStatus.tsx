@@ -1,7 +1,7 @@
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import SubscriptionCard from '../../components/settings/SubscriptionCard';
-import { formatSubscription } from '../../domain/settings/subscriptionText';
+import { formatSubscription } from '../../domain/settings/formatSubscription';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { selectAccess } from '../../store/selectors/access';

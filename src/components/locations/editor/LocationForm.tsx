@@ -5,6 +5,7 @@ import { ScrollView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { DraftAction } from '../../../domain/locations/locationDraft';
 import { selectImmediateErrors } from '../../../domain/locations/validateDraft';
+import { searchTowns } from '../../../domain/map/searchTowns';
 import { spacing } from '../../../theme/layout';
 import type {
   Location,
@@ -48,7 +49,7 @@ export default function LocationForm({
 }: LocationFormProps): JSX.Element {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { draft, dispatch, position, name, towns, errors, isDirty } =
+  const { draft, dispatch, position, name, isTownQuery, errors, isDirty } =
     useLocationDraft(mapData, countryCode, location);
   const { scrollRef, measureViewport, measureSection, revealSection } =
     useSectionScroll();
@@ -72,10 +73,15 @@ export default function LocationForm({
     dispatch(action);
   }
 
-  function chooseTown(town: Town | undefined): void {
+  function chooseTown(town: Town): void {
+    Keyboard.dismiss();
+    changePosition({ type: 'choosePosition', position: town });
+  }
+
+  function chooseFirstTown(): void {
+    const [town] = searchTowns(mapData, draft.query, draft.camera);
     if (town) {
-      Keyboard.dismiss();
-      changePosition({ type: 'choosePosition', position: town });
+      chooseTown(town);
     }
   }
 
@@ -110,11 +116,16 @@ export default function LocationForm({
             error={visibleErrors.query}
             onChange={text => changePosition({ type: 'changeQuery', text })}
             onFocus={() => revealSection('search')}
-            onSubmit={() => chooseTown(towns?.[0])}
+            onSubmit={isTownQuery ? chooseFirstTown : undefined}
           />
         </View>
-        {towns ? (
-          <TownResults mapData={mapData} towns={towns} onSelect={chooseTown} />
+        {isTownQuery ? (
+          <TownResults
+            mapData={mapData}
+            query={draft.query}
+            center={draft.camera}
+            onSelect={chooseTown}
+          />
         ) : (
           <>
             <PinMap
@@ -149,7 +160,7 @@ export default function LocationForm({
           </>
         )}
       </ScrollView>
-      {!towns && (
+      {!isTownQuery && (
         <Button
           label={t('locations.editor.save')}
           isDisabled={status === 'saved'}

@@ -11,7 +11,7 @@ interface SearchFieldProps {
   error?: CoordinateError;
   onChange: (text: string) => void;
   onFocus: () => void;
-  onSubmit: () => void;
+  onSubmit?: () => void;
 }
 
 export default function SearchField({

@@ -1,33 +1,36 @@
-import type { JSX } from 'react';
+import { useDeferredValue, useMemo, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeTown } from '../../../domain/map/describeTown';
+import { searchTowns } from '../../../domain/map/searchTowns';
+import type { Coordinates } from '../../../types/location';
 import type { Town, TownData } from '../../../types/map';
-import Icon from '../../common/Icon';
 import ListCard from '../../common/ListCard';
-import ListRow from '../../common/ListRow';
 import Notice from '../../common/Notice';
-import Touchable from '../../common/Touchable';
+import TownRow from './TownRow';
 
 interface TownResultsProps {
   mapData: TownData;
-  towns: Town[];
+  query: string;
+  center: Coordinates;
   onSelect: (town: Town) => void;
 }
 
+/** Searches in a deferred render, so that a keystroke is drawn first. */
 export default function TownResults({
   mapData,
-  towns,
+  query,
+  center,
   onSelect,
-}: TownResultsProps): JSX.Element {
-  const { t, i18n } = useTranslation();
+}: TownResultsProps): JSX.Element | null {
+  const { t } = useTranslation();
+  const deferredQuery = useDeferredValue(query, '');
+  const towns = useMemo(
+    () => searchTowns(mapData, deferredQuery, center),
+    [mapData, deferredQuery, center],
+  );
 
-  function formatSubtitle(town: Town): string {
-    const { area, largerTownName } = describeTown(mapData, town, i18n.language);
-    return largerTownName === null
-      ? area
-      : t('locations.search.areaNearTown', { area, town: largerTownName });
+  if (deferredQuery === '') {
+    return null;
   }
-
   if (towns.length === 0) {
     return (
       <Notice icon="map-search-outline" message={t('locations.search.empty')} />
@@ -35,20 +38,14 @@ export default function TownResults({
   }
   return (
     <ListCard>
-      {towns.map((town, index) => {
-        const subtitle = formatSubtitle(town);
-        return (
-          <Touchable
-            key={index}
-            aria-label={`${town.name}, ${subtitle}`}
-            onPress={() => onSelect(town)}
-          >
-            <ListRow title={town.name} subtitle={subtitle}>
-              <Icon name="map-marker-outline" size={22} />
-            </ListRow>
-          </Touchable>
-        );
-      })}
+      {towns.map((town, index) => (
+        <TownRow
+          key={index}
+          mapData={mapData}
+          town={town}
+          onPress={() => onSelect(town)}
+        />
+      ))}
     </ListCard>
   );
 }

@@ -1,4 +1,4 @@
-import { useMemo, useReducer, useState } from 'react';
+import { useReducer, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   createDraft,
@@ -15,9 +15,9 @@ import {
   type DraftErrors,
 } from '../../../domain/locations/validateDraft';
 import { proposeLocationName } from '../../../domain/map/findNearestTown';
-import { MIN_QUERY_LENGTH, searchTowns } from '../../../domain/map/searchTowns';
+import { MIN_QUERY_LENGTH } from '../../../domain/map/searchTowns';
 import type { Coordinates, Location } from '../../../types/location';
-import type { Town, TownData } from '../../../types/map';
+import type { TownData } from '../../../types/map';
 
 interface LocationDraftState {
   draft: LocationDraft;
@@ -25,8 +25,7 @@ interface LocationDraftState {
   /** Null until the fields hold a valid position. */
   position: Coordinates | null;
   name: string;
-  /** Null unless the query is a town name. */
-  towns: Town[] | null;
+  isTownQuery: boolean;
   errors: DraftErrors;
   isDirty: boolean;
 }
@@ -46,7 +45,6 @@ export function useLocationDraft(
       reduceDraft(context, state, action),
     initialDraft,
   );
-  const { query, camera } = draft;
 
   // The fields round a stored position, and saving the rounded one would drop its forecast.
   const position =
@@ -57,20 +55,16 @@ export function useLocationDraft(
     draft.typedName ??
     (position && proposeLocationName(mapData, position)) ??
     '';
-  const towns = useMemo(
-    () =>
-      query.trim().length < MIN_QUERY_LENGTH || isCoordinateInput(query)
-        ? null
-        : searchTowns(mapData, query, camera),
-    [mapData, query, camera],
-  );
+  const isTownQuery =
+    draft.query.trim().length >= MIN_QUERY_LENGTH &&
+    !isCoordinateInput(draft.query);
 
   return {
     draft,
     dispatch,
     position,
     name,
-    towns,
+    isTownQuery,
     errors: validateDraft(draft, name),
     isDirty: hasUserInput(draft, initialDraft),
   };

@@ -2,7 +2,7 @@ import { SAMPLE_NOW } from '../../../../dev/sampleData';
 import { t } from '../../../../test/translate';
 import { DEFAULT_ENTITLEMENT } from '../../../data/defaults';
 import { PRODUCT_IDS } from '../../../data/products';
-import { formatSubscription } from '../subscriptionText';
+import { formatSubscription } from '../formatSubscription';
 
 function formatPremium(productId: string, expiresAt: string | null): string {
   const entitlement = {

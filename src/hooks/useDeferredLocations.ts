@@ -1,0 +1,13 @@
+import { useDeferredValue } from 'react';
+import type { Location } from '../types/location';
+
+/** Fills the tallest phone screen. */
+const INITIAL_ROW_COUNT = 9;
+
+/** Returns one screenful of `locations` in the first render, and all of them in a deferred one. */
+export function useDeferredLocations(
+  locations: readonly Location[],
+): readonly Location[] {
+  const isDeferredRender = useDeferredValue(true, false);
+  return isDeferredRender ? locations : locations.slice(0, INITIAL_ROW_COUNT);
+}
