@@ -35,6 +35,15 @@ describe('choosing a position', () => {
     ]);
   });
 
+  test('chooses the first town with the search key', async () => {
+    await openEditor();
+    await typeText(SEARCH_LABEL, '37170 Uslar');
+    await performAction(() =>
+      fireEvent(screen.getByLabelText(SEARCH_LABEL), 'submitEditing'),
+    );
+    expect(getFieldValue('Name')).toBe('Uslar');
+  });
+
   test('suggests the nearest town when the search finds nothing', async () => {
     await openEditor();
     await typeText(SEARCH_LABEL, 'Silberborn');

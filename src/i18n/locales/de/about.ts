@@ -3,7 +3,7 @@ import type { Texts } from '../en';
 export const about: Texts['about'] = {
   score: {
     title: 'So entsteht der Wert',
-    headline: 'Bedingungen von 0 bis 100',
+    headline: 'Bedingungen von\u00A00\u00A0bis\u00A0100',
     summary:
       'Der Wert zeigt, wie gut Licht, Wetter und Jahreszeit zum Ansitz passen. Er ist keine Erfolgschance.',
     bands:

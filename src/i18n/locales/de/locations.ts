@@ -89,7 +89,7 @@ export const locations: Texts['locations'] = {
       seconds: 'Sekunden reichen von 0 bis unter 60, nicht bis {{value}}.',
     },
     unsupported: {
-      pair: 'Nutze Gradangaben wie {{example}} oder 51°46’N 9°34’O oder einen vollständigen Kartenlink. UTM und Kurzlinks sind nicht lesbar.',
+      pair: 'Nutze Gradangaben wie {{example}} oder 51°46’N 9°34’O oder einen vollständigen Kartenlink. UTM, Routen und Kurzlinks sind nicht lesbar.',
       lat: 'Gib einen Breitengrad wie {{example}} oder 51°46’N ein.',
       lon: 'Gib einen Längengrad wie {{example}} oder 9°34’O ein.',
     },

@@ -18,7 +18,7 @@ export const about = {
         'Steady or rising over three hours adds points. A fast fall costs them.',
       temperature:
         'Cooler than usual for the season adds points. Warmer costs them.',
-      moon: 'For night-active species, a bright moon adds points and a dark night costs them. The general score counts half.',
+      moon: 'For night-active species, a bright moon adds points and a dark night costs them. The moon counts half in the general score.',
       solunar:
         'A few points in a major period, fewer in a minor one. Not scientifically proven.',
       season:

@@ -85,7 +85,7 @@ export const locations = {
       seconds: 'Seconds must be from 0 to under 60, not {{value}}.',
     },
     unsupported: {
-      pair: 'Use degrees such as {{example}} or 51°46’N 9°34’E, or a full map link. UTM and short links cannot be read.',
+      pair: 'Use degrees such as {{example}} or 51°46’N 9°34’E, or a full map link. UTM, routes and short links cannot be read.',
       lat: 'Enter a latitude such as {{example}} or 51°46’N.',
       lon: 'Enter a longitude such as {{example}} or 9°34’E.',
     },
