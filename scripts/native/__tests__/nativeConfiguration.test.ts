@@ -1,6 +1,7 @@
 // No compiler compares the values that TypeScript and the native projects both declare.
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { name as appName } from '../../../app.json';
+import { TODAY_URL } from '../../../src/data/deepLinks';
 import { PRODUCT_IDS } from '../../../src/data/products';
 import { colors } from '../../../src/theme/colors';
 import { fonts } from '../../../src/theme/typography';
@@ -23,6 +24,23 @@ test.each([
   `${ANDROID_DIRECTORY}/java/app/highseat/MainActivity.kt`,
 ])('%s starts the registered root component', path => {
   expect(readText(path)).toContain(`"${appName}"`);
+});
+
+test('Info.plist declares the scene delegate, which iOS 27 requires', () => {
+  const [className] = listMatches(
+    'ios/Highseat/SceneDelegate.swift',
+    /^class (\w+)/gm,
+  );
+
+  expect(readText('ios/Highseat/Info.plist')).toContain(
+    `<string>$(PRODUCT_MODULE_NAME).${className}</string>`,
+  );
+});
+
+test('the iOS widgets open the URL of Today', () => {
+  expect(readText('ios/HighseatWidgets/ScoreWidgetView.swift')).toContain(
+    `"${TODAY_URL}"`,
+  );
 });
 
 test('the StoreKit configuration has the product ids of the app', () => {
