@@ -22,12 +22,13 @@ import { createAndroidWidgetPublisher } from './widgets/createAndroidWidgetPubli
 import { createIosWidgetPublisher } from './widgets/createIosWidgetPublisher';
 
 export function createPhoneServices(): Services & UiServices {
+  const appLifecycle = createAppLifecycle();
   const clock = createSystemClock();
   const storage = createKeyValueStorage();
   return {
-    appLifecycle: createAppLifecycle(),
+    appLifecycle,
     backButton: createBackButton(),
-    backgroundScheduler: createBackgroundScheduler(),
+    backgroundScheduler: createBackgroundScheduler(appLifecycle),
     billing: NativeStoreKitBilling
       ? createStoreKitBilling(NativeStoreKitBilling, storage, clock)
       : createUnavailableBilling(),
