@@ -3,13 +3,14 @@ import type { WidgetEntry, WidgetSnapshot } from '../../types/widget';
 import { addDays } from '../../utils/calendar';
 import { isInRange } from '../../utils/timeRange';
 import { getDateRange, getLocalDate } from '../../utils/timeZone';
+import { listSitWindows } from '../scoring/listSitWindows';
 import {
   buildDatedEntry,
   buildUnscoredDay,
   type WidgetSource,
 } from './buildDatedEntry';
 import { buildWidgetContent } from './buildWidgetContent';
-import { listSitWindows } from '../scoring/listSitWindows';
+import { memoizeTranslate } from './memoizeTranslate';
 
 function buildNoLocationEntry(t: Translate, start: number): WidgetEntry {
   const content = buildWidgetContent(t, {
@@ -72,10 +73,10 @@ export function buildWidgetSnapshot(
     .flatMap(date => listChangeTimes(source, date))
     .filter(time => time > now);
   const finalStart = getDateRange(timeZone, addDays(today, dates.length)).start;
-  return {
-    entries: [
-      ...[now, ...laterStarts].map(start => buildDatedEntry(t, source, start)),
-      buildFinalEntry(t, source, finalStart),
-    ],
-  };
+  // The entries repeat most of their texts, and translation dominates the cost of an entry.
+  const memoizedTranslate = memoizeTranslate(t);
+  const datedEntries = [now, ...laterStarts].map(start =>
+    buildDatedEntry(memoizedTranslate, source, start),
+  );
+  return { entries: [...datedEntries, buildFinalEntry(t, source, finalStart)] };
 }

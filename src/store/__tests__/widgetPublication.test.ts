@@ -1,14 +1,17 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
 import {
   buildEntitlement,
   buildSubscription,
 } from '../../../dev/fakes/createFakeBilling';
 import {
+  generateForecastCache,
   HARZ,
   SAMPLE_NOW,
   SOLLING,
   type DeviceSetup,
 } from '../../../dev/sampleData';
 import { createTestStore } from '../../../test/createTestStore';
+import { getMemoizedDayForecast } from '../selectors/scores';
 import { updateClock } from '../thunks/clock';
 import { applyEntitlement } from '../thunks/entitlement';
 import { refreshForecasts } from '../thunks/forecasts';
@@ -30,6 +33,7 @@ async function startStore(setup?: DeviceSetup) {
 }
 
 beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
 
 test('publishes the state without a location after the first action', async () => {
   const { waitForEntry } = await startStore({ locations: [] });
@@ -44,6 +48,24 @@ test('publishes nothing during the first second, so that the screen renders firs
   await jest.advanceTimersByTimeAsync(999);
 
   expect(device.getState().widgetSnapshot).toBeNull();
+});
+
+test('scores each date of a premium week in its own task', async () => {
+  const { store } = await createTestStore({
+    isPremium: true,
+    forecasts: [generateForecastCache(SOLLING, SAMPLE_NOW, 8)],
+  });
+  const scoredDateCounts: number[] = [];
+
+  store.dispatch(updateClock());
+  for (let taskIndex = 0; taskIndex < 7; taskIndex++) {
+    getMemoizedDayForecast.resetResultsCount();
+    jest.runOnlyPendingTimers();
+    await flushPromises();
+    scoredDateCounts.push(getMemoizedDayForecast.resultsCount());
+  }
+
+  expect(scoredDateCounts).toEqual([1, 1, 1, 1, 1, 1, 1]);
 });
 
 test('publishes a score after a forecast arrives', async () => {

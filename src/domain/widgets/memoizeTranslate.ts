@@ -1,0 +1,15 @@
+import type { Translate } from '../../types/translate';
+
+/** Returns a function that calls `t` once for each distinct key and options. */
+export function memoizeTranslate(t: Translate): Translate {
+  const textsByArguments = new Map<string, unknown>();
+
+  function translate(...args: Parameters<Translate>): unknown {
+    const cacheKey = JSON.stringify(args);
+    const text = textsByArguments.get(cacheKey) ?? t(...args);
+    textsByArguments.set(cacheKey, text);
+    return text;
+  }
+
+  return translate as Translate;
+}
