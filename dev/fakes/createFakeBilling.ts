@@ -81,7 +81,10 @@ export function createFakeBilling(device: FakeDevice): Billing {
     },
     async restore() {
       await connectToStore();
-      const { subscription } = device.getState();
+      const { billingMode, subscription } = device.getState();
+      if (billingMode === 'cancelled') {
+        throw new BillingError(billingMode);
+      }
       if (subscription?.status === 'restorable') {
         device.updateState({
           subscription: { ...subscription, status: 'active' },

@@ -9,11 +9,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon, { type IconName } from '../components/common/Icon';
-import { useAppSelector } from '../hooks/useAppStore';
+import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
 import SunMoonScreen from '../screens/SunMoonScreen';
 import TodayScreen from '../screens/TodayScreen';
 import WeekScreen from '../screens/WeekScreen';
 import { selectAccess } from '../store/selectors/access';
+import { updateSelection } from '../store/slices/selection';
 import { colors } from '../theme/colors';
 import { typography } from '../theme/typography';
 import type { RootScreenProps, TabParamList } from './routes';
@@ -39,8 +40,16 @@ export default function TabNavigator({
   navigation,
 }: RootScreenProps<'Tabs'>): JSX.Element {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
   const { isPremium } = useAppSelector(selectAccess);
+
+  /** A press from another tab keeps the date, which Today shares with Sun & Moon. */
+  function handleTodayPress(isFocused: boolean): void {
+    if (isFocused) {
+      dispatch(updateSelection({ date: null }));
+    }
+  }
 
   function handleWeekPress(
     event: EventArg<'tabPress', true, unknown>,
@@ -74,6 +83,9 @@ export default function TabNavigator({
         name="Today"
         component={TodayScreen}
         options={buildTabOptions(t('common.today'), 'gauge')}
+        listeners={tab => ({
+          tabPress: () => handleTodayPress(tab.navigation.isFocused()),
+        })}
       />
       <Tab.Screen
         name="Week"

@@ -19,10 +19,8 @@ import {
   selectPermissionProblem,
 } from '../store/selectors/alerts';
 import { updateSettings } from '../store/slices/settings';
-import {
-  enableAlerts,
-  enableAlertsInSystemSettings,
-} from '../store/thunks/notificationPermission';
+import { openSystemSettings } from '../store/thunks/links';
+import { requestNotificationPermission } from '../store/thunks/notificationPermission';
 import type { Settings } from '../types/settings';
 
 export default function NotificationsScreen({
@@ -41,7 +39,7 @@ export default function NotificationsScreen({
 
   function toggleAlerts(isOn: boolean): void {
     if (isOn) {
-      void dispatch(enableAlerts());
+      void dispatch(requestNotificationPermission());
     } else {
       changeSettings({ notifyEnabled: false });
     }
@@ -73,9 +71,7 @@ export default function NotificationsScreen({
       {permissionProblem && (
         <PermissionCard
           problem={permissionProblem}
-          onOpenSystemSettings={() =>
-            void dispatch(enableAlertsInSystemSettings())
-          }
+          onOpenSystemSettings={() => void dispatch(openSystemSettings())}
         />
       )}
       <Section title={t('alerts.threshold.title')}>

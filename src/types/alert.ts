@@ -26,3 +26,6 @@ export interface SentAlert extends AlertTarget {
 
 /** `denied` can be requested again; `blocked` changes only in the system settings. */
 export type PermissionStatus = 'granted' | 'denied' | 'blocked';
+
+/** The reason why a user who asked for alerts gets none. */
+export type PermissionProblem = 'denied' | 'blocked' | 'revoked';

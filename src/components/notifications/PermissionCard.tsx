@@ -1,7 +1,8 @@
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PermissionProblem } from '../../domain/alerts/permissionProblem';
+import type { PermissionProblem } from '../../types/alert';
 import Button from '../common/Button';
+import { useAnnouncement } from '../common/useAnnouncement';
 import ActionCard from './ActionCard';
 
 interface PermissionCardProps {
@@ -14,11 +15,13 @@ export default function PermissionCard({
   onOpenSystemSettings,
 }: PermissionCardProps): JSX.Element {
   const { t } = useTranslation();
+  const title = t(`alerts.permission.${problem}.title`);
+  useAnnouncement(title);
   return (
     <ActionCard
       icon="bell-off-outline"
       iconColor="sun"
-      title={t(`alerts.permission.${problem}.title`)}
+      title={title}
       message={t(`alerts.permission.${problem}.message`)}
     >
       <Button

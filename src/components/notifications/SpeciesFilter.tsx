@@ -5,6 +5,7 @@ import { toggleSpecies } from '../../domain/alerts/alertSettings';
 import { SCORE_IDS, type ScoreId } from '../../types/species';
 import IconText from '../common/IconText';
 import { useUiServices } from '../common/UiServicesContext';
+import { useAnnouncement } from '../common/useAnnouncement';
 import SpeciesTile from './SpeciesTile';
 
 interface SpeciesFilterProps {
@@ -20,6 +21,8 @@ export default function SpeciesFilter({
   const { t } = useTranslation();
   const { haptics } = useUiServices();
   const [isRemovalRejected, setIsRemovalRejected] = useState(false);
+  const message = isRemovalRejected ? t('alerts.species.required') : null;
+  useAnnouncement(message);
 
   function handleTilePress(scoreId: ScoreId): void {
     const nextIds = toggleSpecies(selectedIds, scoreId);
@@ -32,13 +35,9 @@ export default function SpeciesFilter({
 
   return (
     <>
-      {isRemovalRejected && (
-        <View role="alert" style={styles.message}>
-          <IconText
-            icon="information-outline"
-            text={t('alerts.species.required')}
-            color="sun"
-          />
+      {message !== null && (
+        <View role="alert" aria-live="polite" style={styles.message}>
+          <IconText icon="information-outline" text={message} color="sun" />
         </View>
       )}
       <View style={styles.grid}>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { BillingFailure } from '../../domain/billing/billingFailure';
 import Notice from '../common/Notice';
+import { useAnnouncement } from '../common/useAnnouncement';
 
 const FAILURE_ICONS = {
   cancelled: { icon: 'information-outline', iconColor: 'info' },
@@ -20,12 +21,11 @@ export default function BillingNotice({
   failure,
 }: BillingNoticeProps): JSX.Element {
   const { t } = useTranslation();
+  const message = t(`paywall.failure.${failure}`);
+  useAnnouncement(message);
   return (
     <View accessible role="alert">
-      <Notice
-        {...FAILURE_ICONS[failure]}
-        message={t(`paywall.failure.${failure}`)}
-      />
+      <Notice {...FAILURE_ICONS[failure]} message={message} />
     </View>
   );
 }

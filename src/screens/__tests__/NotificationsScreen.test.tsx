@@ -73,26 +73,42 @@ describe('master toggle', () => {
   );
 });
 
-describe('system settings', () => {
-  test('open from the permission card', async () => {
-    const device = await openNotifications({
-      notificationPermission: 'blocked',
-    });
+describe('after a blocked request', () => {
+  let device: FakeDevice;
 
+  beforeEach(async () => {
+    device = await openNotifications({ notificationPermission: 'blocked' });
+    await pressControl(MASTER_TOGGLE, 'switch');
+  });
+
+  test('the permission card opens the system settings', async () => {
     await pressControl(SYSTEM_SETTINGS_LINK);
 
     expect(device.getState().openedUrls).toEqual(['system:settings']);
   });
 
-  test('a grant turns alerts on when the user returns', async () => {
-    const device = await openNotifications({
-      notificationPermission: 'blocked',
-    });
-    await pressControl(SYSTEM_SETTINGS_LINK);
-
+  test('alerts turn on when the user returns with the permission', async () => {
     await returnWithPermission(device, 'granted');
 
     expect(getMasterToggle()).toBeChecked();
+  });
+
+  test('the state stays blocked when a check reports "denied", as on Android', async () => {
+    await returnWithPermission(device, 'denied');
+
+    expect(screen.getByText('Your phone blocks alerts')).toBeOnTheScreen();
+  });
+});
+
+describe('in the system settings', () => {
+  test('a grant does not enable alerts that the user never requested', async () => {
+    const device = await openNotifications({
+      notificationPermission: 'blocked',
+    });
+
+    await returnWithPermission(device, 'granted');
+
+    expect(getMasterToggle()).not.toBeChecked();
   });
 
   test('a revocation pauses alerts when the user returns', async () => {

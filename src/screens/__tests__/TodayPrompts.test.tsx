@@ -24,12 +24,22 @@ describe('notification hint', () => {
     expect(readStoredSlice(device, 'settings').notifyEnabled).toBe(true);
   });
 
-  test('a confirmation replaces the accepted hint', async () => {
+  test('"Turn on alerts" opens the alert settings', async () => {
     await renderApp(THIRD_OPEN);
 
     await pressControl('Turn on alerts');
 
-    expect(screen.getByText('Alerts are on.')).toBeOnTheScreen();
+    expect(
+      screen.getByRole('heading', { name: 'Notifications' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('an accepted hint does not return after the permission is refused', async () => {
+    await renderApp({ ...THIRD_OPEN, notificationAnswer: 'denied' });
+    await pressControl('Turn on alerts');
+
+    await pressControl('Back');
+
     expect(screen.queryByText(HINT_TITLE)).not.toBeOnTheScreen();
   });
 

@@ -3,7 +3,7 @@ import { RefreshControl } from 'react-native';
 import type { FakeDevice } from '../../../dev/fakes/createFakeDevice';
 import { TROMSO, type DeviceSetup } from '../../../dev/sampleData';
 import { buildForecast } from '../../../test/builders';
-import { listDayCardLabels } from '../../../test/premiumFlows';
+import { listDayCardLabels, TODAY_SUBTITLE } from '../../../test/premiumFlows';
 import {
   performAction,
   pressControl,
@@ -122,6 +122,27 @@ describe('a day card', () => {
   });
 });
 
+describe('after a day card is opened, the Today tab', () => {
+  beforeEach(async () => {
+    await openWeek();
+    await pressControl(/^Monday/);
+  });
+
+  test('returns to today when it is pressed while focused', async () => {
+    await pressControl('Today');
+
+    expect(screen.getByText(TODAY_SUBTITLE)).toBeOnTheScreen();
+  });
+
+  test('keeps the date when it is pressed from another tab', async () => {
+    await pressControl('Sun & Moon');
+
+    await pressControl('Today');
+
+    expect(screen.getByText('Monday · 11 Oct')).toBeOnTheScreen();
+  });
+});
+
 test('the week starts on the new date after midnight', async () => {
   const device = await openWeek();
 
@@ -146,7 +167,7 @@ describe('offline with two cached dates', () => {
     weatherMode: 'offline',
   };
 
-  test('those have scores and the others need weather data', async () => {
+  test('the cached dates have scores and the others need weather data', async () => {
     await openWeek(setup);
 
     expect(listDayCardLabels('Score')).toHaveLength(2);

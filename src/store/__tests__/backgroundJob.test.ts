@@ -179,6 +179,24 @@ describe('after premium expires', () => {
     expect(device.getState().deliveredAlerts).toEqual([]);
   });
 
+  test('repeats a failed cancellation on the next run', async () => {
+    const { device, services, store } =
+      await createTestStore(PREMIUM_ON_FRIDAY);
+    await store.dispatch(runBackgroundJob());
+    device.updateState({
+      subscription: buildSubscription('expired', FRIDAY_NIGHT),
+    });
+    jest
+      .spyOn(services.notifier, 'cancelFuture')
+      .mockRejectedValueOnce(new Error('cancelFuture failed'));
+    await store.dispatch(runBackgroundJob());
+    expect(device.getState().deliveredAlerts).toHaveLength(1);
+
+    await store.dispatch(runBackgroundJob());
+
+    expect(device.getState().deliveredAlerts).toEqual([]);
+  });
+
   test('keeps an alert about today', async () => {
     const { device, store } = await createTestStore(
       buildAlertSetup({ isPremium: true }),

@@ -2,19 +2,15 @@ import {
   chooseAlertCandidate,
   type AlertCandidate,
 } from '../../domain/alerts/chooseAlertCandidate';
-import {
-  findPermissionProblem,
-  type PermissionProblem,
-} from '../../domain/alerts/permissionProblem';
+import type { PermissionProblem } from '../../types/alert';
 import type { RootState } from '../types';
 import { selectAccess } from './access';
 import { selectDayForecast } from './scores';
 
-export function selectPermissionProblem({
-  notificationPermission,
-  settings,
-}: RootState): PermissionProblem | null {
-  return findPermissionProblem(notificationPermission, settings.notifyEnabled);
+export function selectPermissionProblem(
+  state: RootState,
+): PermissionProblem | null {
+  return state.notificationPermission.problem;
 }
 
 /** False after the permission was revoked, although `notifyEnabled` is still true. */
@@ -22,11 +18,8 @@ export function selectAreAlertsOn(state: RootState): boolean {
   return state.settings.notifyEnabled && !selectPermissionProblem(state);
 }
 
-/** Returns the candidate to send now, or null when none is due or the permission is not granted. */
+/** Returns the candidate to send now, or null when none is due. */
 export function selectAlertCandidate(state: RootState): AlertCandidate | null {
-  if (state.notificationPermission.status !== 'granted') {
-    return null;
-  }
   return chooseAlertCandidate({
     ...state.clock,
     access: selectAccess(state),

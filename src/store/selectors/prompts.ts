@@ -1,6 +1,5 @@
 import { isHintVisible } from '../../domain/prompts/promptRules';
 import type { RootState } from '../types';
-import { selectAreAlertsOn } from './alerts';
 import { selectDayForecast } from './scores';
 import {
   selectToday,
@@ -10,11 +9,6 @@ import {
 
 export function selectIsHintVisible(state: RootState): boolean {
   return isHintVisible(state.settings, state.prompts.allowedPrompt);
-}
-
-/** The confirmation replaces an accepted hint for the rest of that app open. */
-export function selectIsHintConfirmationVisible(state: RootState): boolean {
-  return state.prompts.allowedPrompt === 'hint' && selectAreAlertsOn(state);
 }
 
 /** Returns the general score on screen; null for another date than today, or without weather data. */

@@ -1,20 +1,24 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { NotificationPermission } from '../../domain/alerts/permissionProblem';
+import type { PermissionProblem } from '../../types/alert';
 
-const initialState: NotificationPermission = { status: null, isAwaited: false };
+interface NotificationPermissionState {
+  /** Null when the permission is granted, or the user has not asked for alerts. */
+  problem: PermissionProblem | null;
+}
+
+const initialState: NotificationPermissionState = { problem: null };
 
 export const notificationPermissionSlice = createSlice({
   name: 'notificationPermission',
   initialState,
   reducers: {
-    updateNotificationPermission(
+    setPermissionProblem(
       permission,
-      action: PayloadAction<Partial<NotificationPermission>>,
+      action: PayloadAction<PermissionProblem | null>,
     ) {
-      Object.assign(permission, action.payload);
+      permission.problem = action.payload;
     },
   },
 });
 
-export const { updateNotificationPermission } =
-  notificationPermissionSlice.actions;
+export const { setPermissionProblem } = notificationPermissionSlice.actions;

@@ -22,7 +22,10 @@ export function pruneSentAlerts(): AppThunk {
  */
 export function sendDueAlert(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { notifier, t }) => {
-    await dispatch(checkNotificationPermission());
+    const isGranted = await dispatch(checkNotificationPermission());
+    if (!isGranted) {
+      return;
+    }
     dispatch(updateClock());
 
     // No `await` may separate the selection from `addSentAlert`: a concurrent run must see the record.

@@ -2,15 +2,17 @@ import type { Entitlement } from '../../types/billing';
 import { setEntitlement } from '../slices/entitlement';
 import type { AppThunk } from '../types';
 
-/** Stores `entitlement`, and cancels the alerts about future dates when premium has ended. */
+/**
+ * Stores `entitlement`. Each free one cancels the alerts about future dates, so the next check
+ * repeats a cancellation that failed.
+ */
 export function applyEntitlement(
   entitlement: Entitlement,
 ): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { notifier }) => {
-    const hasExpired = getState().entitlement.premium && !entitlement.premium;
+  return async (dispatch, _getState, { notifier }) => {
     dispatch(setEntitlement(entitlement));
-    if (hasExpired) {
-      await notifier.cancelFuture();
+    if (!entitlement.premium) {
+      await notifier.cancelFuture().catch(() => undefined);
     }
   };
 }

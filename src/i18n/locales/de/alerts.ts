@@ -20,7 +20,7 @@ export const alerts: Texts['alerts'] = {
         'Erlaube sie für Highseat in den Einstellungen deines Handys. Sobald du zurückkommst, sind sie eingeschaltet.',
     },
     revoked: {
-      title: 'Deine Mitteilungen pausieren',
+      title: 'Mitteilungen sind pausiert',
       message:
         'Sie wurden in den Einstellungen deines Handys ausgeschaltet. Erlaube sie dort wieder, dann geht es weiter.',
     },
@@ -42,7 +42,7 @@ export const alerts: Texts['alerts'] = {
   },
   species: {
     title: 'Wildarten',
-    required: 'Eine Auswahl muss bleiben. Wähle zuerst eine andere.',
+    required: 'Mindestens eine Auswahl ist nötig. Wähle erst eine andere.',
   },
   leadTime: {
     title: 'Vorlauf',
@@ -61,9 +61,7 @@ export const alerts: Texts['alerts'] = {
     title: 'Verpasse die besten Tage nicht',
     message:
       'Eine lautlose Mitteilung bei besonders guten Bedingungen. Ohne Werbung, höchstens eine am Tag.',
-    dismiss: 'Nein danke',
+    dismiss: 'Nein, danke',
     accept: 'Einschalten',
-    confirmation: 'Mitteilungen sind an.',
-    adjust: 'Anpassen',
   },
 };

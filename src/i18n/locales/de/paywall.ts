@@ -7,7 +7,7 @@ export const paywall: Texts['paywall'] = {
     week: 'Sieben Tage, alle acht Wildarten',
     bestSit: 'Der beste Ansitz der Woche',
     locations: 'Mehrere Reviere im Vergleich',
-    alerts: 'Mitteilungen bis drei Tage vorher',
+    alerts: 'Mitteilungen bis zu drei Tage vorher',
     widget: 'Ein Widget für drei Tage',
   },
   plans: 'Abos',
@@ -25,12 +25,12 @@ export const paywall: Texts['paywall'] = {
   loading: 'Preise werden geladen …',
   buying: 'Warten auf den Store …',
   renewal: 'Verlängert sich automatisch, bis du im Store kündigst.',
-  restore: 'Wiederherstellen',
+  restore: 'Käufe wiederherstellen',
   restoring: 'Wird geprüft …',
-  terms: 'Bedingungen',
+  terms: 'AGB',
   privacy: 'Datenschutz',
   failure: {
-    cancelled: 'Kauf abgebrochen. Es wurde nichts abgebucht.',
+    cancelled: 'Abgebrochen. Es wurde nichts abgebucht.',
     nothingToRestore:
       'Nichts wiederherzustellen. Dieses Store-Konto hat kein aktives Abo.',
     pending:
@@ -38,6 +38,6 @@ export const paywall: Texts['paywall'] = {
     refused:
       'Der Store hat den Kauf abgelehnt. Prüfe deine Zahlungsmethode und versuche es erneut.',
     unavailable:
-      'Der Store ist nicht verfügbar. Prüfe deine Verbindung oder versuche es später erneut.',
+      'Der Store ist nicht verfügbar. Premium lässt sich bisher nur auf einem iPhone mit Internetverbindung kaufen.',
   },
 };

@@ -11,7 +11,7 @@ export const week: Texts['week'] = {
       morning: '{{weekday}}\u00ADmorgen',
       evening: '{{weekday}}\u00ADabend',
     },
-    incomplete: 'Unter den Tagen mit Wetterdaten',
+    incomplete: 'Nur Tage mit Wetterdaten verglichen',
   },
   noWindow: {
     title: 'Keine Empfehlung',

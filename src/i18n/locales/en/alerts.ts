@@ -62,7 +62,5 @@ export const alerts = {
       'A silent alert when conditions stand out. No advertising, one a day at most.',
     dismiss: 'No thanks',
     accept: 'Turn on alerts',
-    confirmation: 'Alerts are on.',
-    adjust: 'Adjust',
   },
 };

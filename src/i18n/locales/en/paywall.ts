@@ -28,7 +28,7 @@ export const paywall = {
   terms: 'Terms',
   privacy: 'Privacy',
   failure: {
-    cancelled: 'Purchase cancelled. You have not been charged.',
+    cancelled: 'Cancelled. You have not been charged.',
     nothingToRestore:
       'Nothing to restore. This store account has no active subscription.',
     pending:
@@ -36,6 +36,6 @@ export const paywall = {
     refused:
       'The store refused the purchase. Check your payment method and try again.',
     unavailable:
-      'The store is unavailable. Check your connection, or try again later.',
+      'The store is unavailable. So far, Premium can be bought only on an iPhone with an internet connection.',
   },
 };
