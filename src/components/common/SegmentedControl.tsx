@@ -70,14 +70,18 @@ const styles = StyleSheet.create({
   group: { flexDirection: 'row', borderRadius: radii.control },
   touchTarget: {
     flexGrow: 1,
+    flexShrink: 1,
     minWidth: 60,
     minHeight: sizes.touchTarget,
     padding: SEGMENT_INSET,
   },
   equalWidth: { flexBasis: 0 },
+  // With large text on a narrow phone, the label wraps below its icon.
   segment: {
     flexGrow: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 3,

@@ -13,6 +13,7 @@ export default function PaywallHero(): JSX.Element {
   return (
     <View style={styles.hero}>
       <Landscape skyState="twilight" />
+<View style={styles.texts}>
       <AppText variant="overline" color="accent">
         {t('common.premiumName')}
       </AppText>
@@ -24,13 +25,14 @@ export default function PaywallHero(): JSX.Element {
         {t('paywall.title')}
       </AppText>
       <AppText variant="secondary">{t('paywall.subtitle')}</AppText>
+</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: {
-    flexGrow: 1,
+  hero: { flexGrow: 1 },
+  texts: {
     paddingTop: 8,
     paddingLeft: 24,
     paddingRight: spacing.screen + sizes.touchTarget,

@@ -9,6 +9,7 @@ import Badge from '../common/Badge';
 import Card from '../common/Card';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
+import { useIsCompactLayout } from '../common/useIsCompactLayout';
 
 interface PlanOptionProps {
   plan: Plan;
@@ -27,6 +28,7 @@ export default function PlanOption({
   onPress,
 }: PlanOptionProps): JSX.Element {
   const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
   const name = t(`paywall.${plan.period}.name`);
   const price = t(`paywall.${plan.period}.price`, { price: plan.price });
   const savingLabel =
@@ -46,7 +48,7 @@ export default function PlanOption({
           name={isSelected ? 'check-circle' : 'circle-outline'}
           color={isSelected ? 'accent' : 'textCaption'}
         />
-        <View style={styles.texts}>
+        <View style={[styles.texts, !isCompact && styles.textRow]}>
           <View style={styles.name}>
             <AppText variant="headline">{name}</AppText>
             {savingLabel !== null && (
@@ -68,9 +70,9 @@ const styles = StyleSheet.create({
     gap: 10,
     paddingVertical: 8,
   },
+  texts: { flex: 1 },
   // A price that does not fit beside the name wraps below it.
-  texts: {
-    flex: 1,
+  textRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',

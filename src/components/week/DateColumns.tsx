@@ -1,22 +1,23 @@
 import type { JSX, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CELL_GAP } from './compareLayout';
+import type { DateColumn } from './useDateColumns';
 
 interface DateColumnsProps {
-  dates: readonly string[];
-  renderColumn: (date: string) => ReactNode;
+  columns: readonly DateColumn[];
+  renderColumn: (column: DateColumn, index: number) => ReactNode;
 }
 
 /** One row of Compare, with a column of equal width for each date. */
 export default function DateColumns({
-  dates,
+  columns,
   renderColumn,
 }: DateColumnsProps): JSX.Element {
   return (
     <View style={styles.row}>
-      {dates.map(date => (
-        <View key={date} style={styles.column}>
-          {renderColumn(date)}
+      {columns.map((column, index) => (
+        <View key={column.date} style={styles.column}>
+          {renderColumn(column, index)}
         </View>
       ))}
     </View>

@@ -15,7 +15,7 @@ export const LOCATION_ROW_HEIGHT =
 interface LocationRowLayoutProps {
   name: string;
   /** The age of the scores after a failed refresh. */
-  staleNote: string | null;
+  staleNote?: string;
   children: ReactNode;
 }
 
@@ -30,7 +30,7 @@ export default function LocationRowLayout({
         <AppText variant="headline" style={styles.name}>
           {name}
         </AppText>
-        {staleNote !== null && (
+        {staleNote !== undefined && (
           <IconText
             icon="cloud-off-outline"
             text={staleNote}

@@ -1,13 +1,9 @@
 import type { JSX } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatScoreLabel } from '../../domain/format/formatScore';
-import { hasUnsafeWindow } from '../../domain/week/hasUnsafeWindow';
 import { colors } from '../../theme/colors';
 import { getScoreColorName } from '../../theme/scoreColor';
 import { getScoreFill } from '../../theme/scoreFill';
 import { fonts } from '../../theme/typography';
-import type { DayScore } from '../../types/score';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
@@ -16,11 +12,12 @@ import { CELL_HEIGHT, CELL_RADIUS, MAX_CELL_FONT_SCALE } from './compareLayout';
 const MARK_SIZE = 11;
 
 interface ScoreCellProps {
-  /** Names the cell's row and column for a screen reader. */
-  name: string;
-  /** Undefined when the date needs weather data. */
-  dayScore: DayScore | undefined;
+  /** The screen-reader text. */
+  label: string;
+  /** Null when the date needs weather data. */
+  score: number | null;
   isHighest: boolean;
+  isUnsafe: boolean;
   onPress: () => void;
 }
 
@@ -32,23 +29,15 @@ function getBackgroundColor(score: number | null, isHighest: boolean): string {
 }
 
 export default function ScoreCell({
-  name,
-  dayScore,
+  label,
+  score,
   isHighest,
+  isUnsafe,
   onPress,
 }: ScoreCellProps): JSX.Element {
-  const { t } = useTranslation();
-  const score = dayScore?.score ?? null;
-  const isUnsafe = dayScore !== undefined && hasUnsafeWindow(dayScore);
-  const labelParts = [
-    name,
-    formatScoreLabel(t, score),
-    isHighest && t('week.compare.highest'),
-    isUnsafe && t('week.compare.unsafe'),
-  ];
   return (
     <Touchable
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-label={label}
       onPress={onPress}
       style={[
         styles.cell,

@@ -1,15 +1,17 @@
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatDate } from '../../domain/format/formatDate';
+import { formatScoreLabel } from '../../domain/format/formatScore';
+import { hasUnsafeWindow } from '../../domain/week/hasUnsafeWindow';
 import { findTopDate } from '../../domain/week/highestScore';
 import type { DayScore } from '../../types/score';
 import DateColumns from './DateColumns';
 import ScoreCell from './ScoreCell';
+import type { DateColumn } from './useDateColumns';
 
 interface ScoreRowProps {
   /** The name of the row's location or species. */
   name: string;
-  dates: readonly string[];
+  columns: readonly DateColumn[];
   /** The week of a location in another zone can start on another date. Any other column stays empty. */
   accessibleDates?: readonly string[];
   dayScores: readonly DayScore[];
@@ -18,29 +20,42 @@ interface ScoreRowProps {
 
 export default function ScoreRow({
   name,
-  dates,
-  accessibleDates = dates,
+  columns,
+  accessibleDates,
   dayScores,
   onPressDate,
 }: ScoreRowProps): JSX.Element {
   const { t } = useTranslation();
+  const columnDates = columns.map(({ date }) => date);
   const topDate = findTopDate(
-    dayScores.filter(({ date }) => dates.includes(date)),
+    dayScores.filter(({ date }) => columnDates.includes(date)),
   );
 
-  function renderCell(date: string): JSX.Element | null {
-    if (!accessibleDates.includes(date)) {
+  function renderCell({ date, weekday }: DateColumn): JSX.Element | null {
+    if (accessibleDates && !accessibleDates.includes(date)) {
       return null;
     }
+    const dayScore = dayScores.find(candidate => candidate.date === date);
+    const score = dayScore?.score ?? null;
+    const isHighest = date === topDate;
+    const isUnsafe = dayScore !== undefined && hasUnsafeWindow(dayScore);
+    const labelParts = [
+      name,
+      weekday,
+      formatScoreLabel(t, score),
+      isHighest && t('week.compare.highest'),
+      isUnsafe && t('week.compare.unsafe'),
+    ];
     return (
       <ScoreCell
-        name={`${name}, ${formatDate(t, date, 'weekday')}`}
-        dayScore={dayScores.find(dayScore => dayScore.date === date)}
-        isHighest={date === topDate}
+        label={labelParts.filter(Boolean).join(', ')}
+        score={score}
+        isHighest={isHighest}
+        isUnsafe={isUnsafe}
         onPress={() => onPressDate(date)}
       />
     );
   }
 
-  return <DateColumns dates={dates} renderColumn={renderCell} />;
+  return <DateColumns columns={columns} renderColumn={renderCell} />;
 }

@@ -7,7 +7,8 @@ import { CELL_GAP, CELL_HEIGHT, PORTRAIT_SIZE } from './compareLayout';
 import SpeciesScoreRow, { type SpeciesScoreRowProps } from './SpeciesScoreRow';
 import WeekdayRow from './WeekdayRow';
 
-const INITIAL_ROW_COUNT = 1;
+/** The first commit of Compare holds only the first location's row. */
+const INITIAL_ROW_COUNT = 0;
 
 type SpeciesGridProps = Omit<SpeciesScoreRowProps, 'speciesId'>;
 
@@ -17,7 +18,7 @@ export default function SpeciesGrid(props: SpeciesGridProps): JSX.Element {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <WeekdayRow dates={props.dates} />
+        <WeekdayRow columns={props.columns} />
       </View>
       <View style={styles.rows}>
         {SPECIES_IDS.slice(0, rowCount).map(speciesId => (

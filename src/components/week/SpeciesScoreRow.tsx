@@ -6,17 +6,18 @@ import type { SpeciesId } from '../../types/species';
 import SpeciesPortrait from '../common/SpeciesPortrait';
 import { CELL_GAP, PORTRAIT_SIZE } from './compareLayout';
 import ScoreRow from './ScoreRow';
+import type { DateColumn } from './useDateColumns';
 
 export interface SpeciesScoreRowProps {
   speciesId: SpeciesId;
-  dates: readonly string[];
+  columns: readonly DateColumn[];
   dayForecasts: readonly DayForecast[];
   onPressCell: (speciesId: SpeciesId, date: string) => void;
 }
 
 export default memo(function SpeciesScoreRow({
   speciesId,
-  dates,
+  columns,
   dayForecasts,
   onPressCell,
 }: SpeciesScoreRowProps): JSX.Element {
@@ -27,7 +28,7 @@ export default memo(function SpeciesScoreRow({
       <View style={styles.scores}>
         <ScoreRow
           name={t(`species.name.${speciesId}`)}
-          dates={dates}
+          columns={columns}
           dayScores={dayForecasts.map(({ scores }) => scores[speciesId])}
           onPressDate={date => onPressCell(speciesId, date)}
         />

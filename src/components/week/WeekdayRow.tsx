@@ -1,33 +1,31 @@
 import { memo, type JSX } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatDate } from '../../domain/format/formatDate';
 import AppText from '../common/AppText';
 import { MAX_CELL_FONT_SCALE } from './compareLayout';
 import DateColumns from './DateColumns';
+import type { DateColumn } from './useDateColumns';
 
 interface WeekdayRowProps {
-  /** The first date is today. */
-  dates: readonly string[];
+  /** The first column is today. */
+  columns: readonly DateColumn[];
 }
 
 /** Hidden from screen readers, because each cell names its own weekday. */
 export default memo(function WeekdayRow({
-  dates,
+  columns,
 }: WeekdayRowProps): JSX.Element {
-  const { t } = useTranslation();
   return (
     <View aria-hidden>
       <DateColumns
-        dates={dates}
-        renderColumn={date => (
+        columns={columns}
+        renderColumn={({ shortWeekday }, index) => (
           <AppText
             variant="badge"
-            color={date === dates[0] ? 'accent' : 'textCaption'}
+            color={index === 0 ? 'accent' : 'textCaption'}
             align="center"
             maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
           >
-            {formatDate(t, date, 'shortWeekday')}
+            {shortWeekday}
           </AppText>
         )}
       />

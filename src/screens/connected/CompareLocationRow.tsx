@@ -1,66 +1,76 @@
 import { memo, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CELL_HEIGHT, CELL_RADIUS } from '../../components/week/compareLayout';
+import DateScorer from '../../components/week/DateScorer';
 import LocationRowLayout from '../../components/week/LocationRowLayout';
 import RetryRow from '../../components/week/RetryRow';
 import ScoreRow from '../../components/week/ScoreRow';
 import SkeletonBlock from '../../components/week/SkeletonBlock';
+import type { DateColumn } from '../../components/week/useDateColumns';
 import { formatFetchTime } from '../../domain/format/formatTime';
-import { useDeferredDayScores } from '../../hooks/useDeferredDayScores';
+import { useDeferredScoring } from '../../hooks/useDeferredScoring';
 import { useForecastStatus } from '../../hooks/useForecastStatus';
 import { useOpenDay } from '../../hooks/useOpenDay';
 import type { Location } from '../../types/location';
+import type { DayScore } from '../../types/score';
 
 interface CompareLocationRowProps {
   location: Location;
-  dates: readonly string[];
+  columns: readonly DateColumn[];
 }
 
 export default memo(function CompareLocationRow({
   location,
-  dates,
+  columns,
 }: CompareLocationRowProps): JSX.Element {
   const { t } = useTranslation();
   const openDay = useOpenDay();
-  const { accessibleDates, dayScores } = useDeferredDayScores(location);
+  const { accessibleDates, scoreDate } = useDeferredScoring(location);
   const { error, fetchedAt, isLoading, retryRequest } =
     useForecastStatus(location);
   const { id: locationId, name, timeZone } = location;
   const [today] = accessibleDates;
-  const hasScores = dayScores.length > 0;
   const staleNote =
-    hasScores && error && fetchedAt && today
+    error && fetchedAt && today
       ? t('week.compare.asOf', {
           time: formatFetchTime(t, timeZone, fetchedAt, today),
         })
-      : null;
+      : undefined;
 
-  function renderScores(): JSX.Element {
-    if (hasScores) {
+  function renderScores(dayScores: readonly DayScore[]): JSX.Element {
+    if (dayScores.length > 0) {
       return (
-        <ScoreRow
-          name={name}
-          dates={dates}
-          accessibleDates={accessibleDates}
-          dayScores={dayScores}
-          onPressDate={date => openDay({ date, locationId })}
-        />
+        <LocationRowLayout name={name} staleNote={staleNote}>
+          <ScoreRow
+            name={name}
+            columns={columns}
+            accessibleDates={accessibleDates}
+            dayScores={dayScores}
+            onPressDate={date => openDay({ date, locationId })}
+          />
+        </LocationRowLayout>
       );
     }
-    return error && !isLoading ? (
-      <RetryRow locationName={name} onRetry={retryRequest} />
-    ) : (
-      <SkeletonBlock
-        name={name}
-        height={CELL_HEIGHT}
-        borderRadius={CELL_RADIUS}
-      />
+    return (
+      <LocationRowLayout name={name}>
+        {error && !isLoading ? (
+          <RetryRow locationName={name} onRetry={retryRequest} />
+        ) : (
+          <SkeletonBlock
+            name={name}
+            height={CELL_HEIGHT}
+            borderRadius={CELL_RADIUS}
+          />
+        )}
+      </LocationRowLayout>
     );
   }
 
   return (
-    <LocationRowLayout name={name} staleNote={staleNote}>
-      {renderScores()}
-    </LocationRowLayout>
+    <DateScorer
+      dates={accessibleDates}
+      scoreDate={scoreDate}
+      renderScores={renderScores}
+    />
   );
 });

@@ -5,6 +5,7 @@ import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
 import Section from '../../components/common/Section';
 import { LOCATION_ROW_HEIGHT } from '../../components/week/LocationRowLayout';
+import { useDateColumns } from '../../components/week/useDateColumns';
 import WeekdayRow from '../../components/week/WeekdayRow';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useIncrementalCount } from '../../hooks/useIncrementalCount';
@@ -14,7 +15,7 @@ import { selectWeekDates } from '../../store/selectors/week';
 import { spacing } from '../../theme/layout';
 import CompareLocationRow from './CompareLocationRow';
 
-const INITIAL_ROW_COUNT = 2;
+const INITIAL_ROW_COUNT = 1;
 
 /** Repeating the weekdays keeps them in view in a long list, on the smallest phone too. */
 const ROWS_PER_HEADER = 5;
@@ -25,6 +26,7 @@ export default function CompareLocations(): JSX.Element {
   const navigation = useAppNavigation();
   const { locations } = useAppSelector(selectAccess);
   const dates = useDeferredValue(useAppSelector(selectWeekDates));
+  const columns = useDateColumns(dates);
   const rowCount = useIncrementalCount(INITIAL_ROW_COUNT, locations.length);
   const reservedHeight = (locations.length - rowCount) * LOCATION_ROW_HEIGHT;
   return (
@@ -34,10 +36,10 @@ export default function CompareLocations(): JSX.Element {
           <Fragment key={location.id}>
             {index % ROWS_PER_HEADER === 0 && (
               <View style={styles.header}>
-                <WeekdayRow dates={dates} />
+                <WeekdayRow columns={columns} />
               </View>
             )}
-            <CompareLocationRow location={location} dates={dates} />
+            <CompareLocationRow location={location} columns={columns} />
           </Fragment>
         ))}
         <View style={{ height: reservedHeight }} />

@@ -4,6 +4,7 @@ import { shallowEqual } from 'react-redux';
 import Section from '../../components/common/Section';
 import SkeletonBlock from '../../components/week/SkeletonBlock';
 import SpeciesGrid from '../../components/week/SpeciesGrid';
+import { useDateColumns } from '../../components/week/useDateColumns';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useForecastStatus } from '../../hooks/useForecastStatus';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -24,7 +25,7 @@ export default function CompareSpecies(): JSX.Element {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const location = useAppSelector(selectVisibleLocation);
-  const dates = useAppSelector(selectWeekDates);
+  const columns = useDateColumns(useAppSelector(selectWeekDates));
   const dayForecasts = useAppSelector(selectWeekForecasts, shallowEqual);
   const { isLoading } = useForecastStatus(location);
   const title = t('week.compare.species', { name: location.name });
@@ -44,7 +45,7 @@ export default function CompareSpecies(): JSX.Element {
         />
       ) : (
         <SpeciesGrid
-          dates={dates}
+          columns={columns}
           dayForecasts={dayForecasts}
           onPressCell={openDetail}
         />

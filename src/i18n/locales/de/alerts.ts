@@ -58,7 +58,7 @@ export const alerts: Texts['alerts'] = {
   timingNote:
     'Dein Handy bestimmt, wann Highseat die Vorhersage prüft. Der Energiesparmodus kann Mitteilungen verzögern oder verhindern.',
   hint: {
-    title: 'Verpasse die besten Tage nicht',
+    title: 'Nutze die besten Tage',
     message:
       'Eine lautlose Mitteilung bei besonders guten Bedingungen. Ohne Werbung, höchstens eine am Tag.',
     dismiss: 'Nein, danke',

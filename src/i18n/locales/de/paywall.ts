@@ -7,7 +7,7 @@ export const paywall: Texts['paywall'] = {
     week: 'Sieben Tage, alle acht Wildarten',
     bestSit: 'Der beste Ansitz der Woche',
     locations: 'Mehrere Reviere im Vergleich',
-    alerts: 'Mitteilungen bis zu drei Tage vorher',
+    alerts: 'Mitteilungen bis zu 3 Tage vorher',
     widget: 'Ein Widget für drei Tage',
   },
   plans: 'Abos',
