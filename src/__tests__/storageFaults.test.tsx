@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { buildDeviceState } from '../../dev/sampleData';
 import { readStoredSlice } from '../../test/createTestStore';
 import { pressControl, renderApp } from '../../test/renderApp';
@@ -33,6 +34,16 @@ describe('a full disk', () => {
     await renderApp({ storageMode: 'writeFailure' });
 
     expect(screen.getByText(/is not saved/)).toBeOnTheScreen();
+  });
+
+  test('announces the failure to VoiceOver', async () => {
+    await renderApp({ storageMode: 'writeFailure' });
+
+    expect(
+      AccessibilityInfo.announceForAccessibilityWithOptions,
+    ).toHaveBeenLastCalledWith(expect.stringMatching(/is not saved/), {
+      queue: true,
+    });
   });
 
   test('loses nothing when a retry succeeds', async () => {

@@ -7,7 +7,12 @@ import { fonts } from '../../theme/typography';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
-import { CELL_HEIGHT, CELL_RADIUS, MAX_CELL_FONT_SCALE } from './compareLayout';
+import {
+  CELL_HEIGHT,
+  CELL_RADIUS,
+  gridStyles,
+  MAX_CELL_FONT_SCALE,
+} from './compareLayout';
 
 const MARK_SIZE = 11;
 
@@ -40,6 +45,7 @@ export default function ScoreCell({
       aria-label={label}
       onPress={onPress}
       style={[
+        gridStyles.column,
         styles.cell,
         { backgroundColor: getBackgroundColor(score, isHighest) },
       ]}

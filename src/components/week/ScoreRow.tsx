@@ -1,10 +1,11 @@
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { formatScoreLabel } from '../../domain/format/formatScore';
 import { hasUnsafeWindow } from '../../domain/week/hasUnsafeWindow';
 import { findTopDate } from '../../domain/week/highestScore';
 import type { DayScore } from '../../types/score';
-import DateColumns from './DateColumns';
+import { gridStyles } from './compareLayout';
 import ScoreCell from './ScoreCell';
 import type { DateColumn } from './useDateColumns';
 
@@ -31,9 +32,9 @@ export default function ScoreRow({
     dayScores.filter(({ date }) => columnDates.includes(date)),
   );
 
-  function renderCell({ date, weekday }: DateColumn): JSX.Element | null {
+  function renderCell({ date, weekday }: DateColumn): JSX.Element {
     if (accessibleDates && !accessibleDates.includes(date)) {
-      return null;
+      return <View key={date} style={gridStyles.column} />;
     }
     const dayScore = dayScores.find(candidate => candidate.date === date);
     const score = dayScore?.score ?? null;
@@ -48,6 +49,7 @@ export default function ScoreRow({
     ];
     return (
       <ScoreCell
+        key={date}
         label={labelParts.filter(Boolean).join(', ')}
         score={score}
         isHighest={isHighest}
@@ -57,5 +59,5 @@ export default function ScoreRow({
     );
   }
 
-  return <DateColumns columns={columns} renderColumn={renderCell} />;
+  return <View style={gridStyles.row}>{columns.map(renderCell)}</View>;
 }

@@ -1,8 +1,7 @@
 import { memo, type JSX } from 'react';
 import { View } from 'react-native';
 import AppText from '../common/AppText';
-import { MAX_CELL_FONT_SCALE } from './compareLayout';
-import DateColumns from './DateColumns';
+import { gridStyles, MAX_CELL_FONT_SCALE } from './compareLayout';
 import type { DateColumn } from './useDateColumns';
 
 interface WeekdayRowProps {
@@ -15,20 +14,19 @@ export default memo(function WeekdayRow({
   columns,
 }: WeekdayRowProps): JSX.Element {
   return (
-    <View aria-hidden>
-      <DateColumns
-        columns={columns}
-        renderColumn={({ shortWeekday }, index) => (
-          <AppText
-            variant="badge"
-            color={index === 0 ? 'accent' : 'textCaption'}
-            align="center"
-            maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
-          >
-            {shortWeekday}
-          </AppText>
-        )}
-      />
+    <View aria-hidden style={gridStyles.row}>
+      {columns.map(({ date, shortWeekday }, index) => (
+        <AppText
+          key={date}
+          variant="badge"
+          color={index === 0 ? 'accent' : 'textCaption'}
+          align="center"
+          maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+          style={gridStyles.column}
+        >
+          {shortWeekday}
+        </AppText>
+      ))}
     </View>
   );
 });

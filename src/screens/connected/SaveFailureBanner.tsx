@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import IconButton from '../../components/common/IconButton';
 import Notice from '../../components/common/Notice';
+import { useAnnouncement } from '../../components/common/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { updateNotices } from '../../store/slices/notices';
 import { saveState } from '../../store/thunks/persistence';
@@ -13,6 +14,7 @@ export default function SaveFailureBanner(): JSX.Element | null {
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
   const hasSaveFailed = useAppSelector(state => state.notices.hasSaveFailed);
+  useAnnouncement(hasSaveFailed ? t('common.saveFailed') : null);
   if (!hasSaveFailed) {
     return null;
   }

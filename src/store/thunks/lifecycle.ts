@@ -1,18 +1,10 @@
 import type { Unsubscribe } from '../../types/services';
-import { selectAccess } from '../selectors/access';
-import { selectIsForecastFresh } from '../selectors/forecasts';
 import type { AppThunk, RootState } from '../types';
 import { updateClock } from './clock';
 import { applyEntitlement, checkEntitlement } from './entitlement';
-import { refreshForecasts } from './forecasts';
+import { refreshExpiredForecasts, refreshForecasts } from './forecasts';
 import { checkNotificationPermission } from './notificationPermission';
 import { recordAppOpen } from './prompts';
-
-function countFreshForecasts(state: RootState): number {
-  return selectAccess(state).locations.filter(location =>
-    selectIsForecastFresh(state, location),
-  ).length;
-}
 
 /** The stores send no event when a subscription lapses, so `expiresAt` triggers a check. */
 function isEntitlementCheckDue({ entitlement, clock }: RootState): boolean {
@@ -22,12 +14,8 @@ function isEntitlementCheckDue({ entitlement, clock }: RootState): boolean {
 
 function handleMinuteTick(): AppThunk {
   return (dispatch, getState) => {
-    const previousFreshCount = countFreshForecasts(getState());
     dispatch(updateClock());
-    // Only the change from fresh to stale refreshes, so a failed request is never retried by timer.
-    if (countFreshForecasts(getState()) < previousFreshCount) {
-      void dispatch(refreshForecasts());
-    }
+    void dispatch(refreshExpiredForecasts());
     if (isEntitlementCheckDue(getState())) {
       void dispatch(checkEntitlement());
     }
