@@ -13,19 +13,19 @@ export default function PaywallHero(): JSX.Element {
   return (
     <View style={styles.hero}>
       <Landscape skyState="twilight" />
-<View style={styles.texts}>
-      <AppText variant="overline" color="accent">
-        {t('common.premiumName')}
-      </AppText>
-      <AppText
-        role="heading"
-        variant="title"
-        style={!isCompact && styles.largeTitle}
-      >
-        {t('paywall.title')}
-      </AppText>
-      <AppText variant="secondary">{t('paywall.subtitle')}</AppText>
-</View>
+      <View style={styles.texts}>
+        <AppText variant="overline" color="accent">
+          {t('common.premiumName')}
+        </AppText>
+        <AppText
+          role="heading"
+          variant="title"
+          style={!isCompact && styles.largeTitle}
+        >
+          {t('paywall.title')}
+        </AppText>
+        <AppText variant="secondary">{t('paywall.subtitle')}</AppText>
+      </View>
     </View>
   );
 }
