@@ -1,10 +1,10 @@
 import { useMemo, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../components/common/AppText';
+import DayNotice from '../components/common/DayNotice';
 import ListCard from '../components/common/ListCard';
 import ScreenLayout from '../components/common/ScreenLayout';
 import Section from '../components/common/Section';
-import DayNotices from '../components/sunMoon/DayNotices';
 import MoonCard from '../components/sunMoon/MoonCard';
 import SkyChart from '../components/sunMoon/SkyChart';
 import SolunarCards from '../components/sunMoon/SolunarCards';
@@ -13,6 +13,7 @@ import { computeAdjacentAstroDays } from '../domain/astro/computeAstroDay';
 import { formatCoordinates } from '../domain/locations/formatCoordinates';
 import { getLegalNights } from '../domain/scoring/legalNight';
 import { formatDaylight } from '../domain/sunMoon/daylight';
+import { listDayNotices } from '../domain/sunMoon/dayNotices';
 import { listSunRows } from '../domain/sunMoon/sunRows';
 import { useAppSelector } from '../hooks/useAppStore';
 import { useVisibleDay } from '../hooks/useVisibleDay';
@@ -37,14 +38,20 @@ export default function SunMoonScreen(): JSX.Element {
       header={<TabHeader subtitle={formatCoordinates(t, location)} />}
     >
       <DateStepper />
-      <DayNotices day={day} />
+      {listDayNotices(day).map(kind => (
+        <DayNotice key={kind} kind={kind} day={day} />
+      ))}
       <ListCard>
         <SkyChart
           location={location}
           days={days}
           legalNights={legalNights}
           renderOverlay={viewport => (
-            <CurrentSkyMarkers viewport={viewport} days={days} />
+            <CurrentSkyMarkers
+              viewport={viewport}
+              days={days}
+              legalNights={legalNights}
+            />
           )}
         />
         <SunTable

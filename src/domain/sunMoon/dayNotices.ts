@@ -1,7 +1,7 @@
 import type { AstroDay } from '../../types/astro';
 import { MS_PER_DAY } from '../../utils/calendar';
 
-export type DayNotice =
+export type DayNoticeKind =
   | 'polarDay'
   | 'polarDayStarts'
   | 'polarDayEnds'
@@ -10,25 +10,23 @@ export type DayNotice =
   | 'clocksForward'
   | 'clocksBack';
 
-function findLightNotice({
+/** Returns null for a date that has both a sunrise and a sunset. */
+export function findPolarNotice({
   sunrise,
   sunset,
-  nauticalDusk,
   missingSunEventReasons,
-}: AstroDay): DayNotice | null {
+}: AstroDay): DayNoticeKind | null {
   if (missingSunEventReasons.horizon === 'staysBelow') {
     return 'polarNight';
   }
   if (sunset === null) {
     return sunrise === null ? 'polarDay' : 'polarDayStarts';
   }
-  if (sunrise === null) {
-    return 'polarDayEnds';
-  }
-  return nauticalDusk === null ? 'twilightAllNight' : null;
+  return sunrise === null ? 'polarDayEnds' : null;
 }
 
-function findClockNotice({ range }: AstroDay): DayNotice | null {
+/** Returns null for a date that has 24 hours. */
+export function findClockNotice({ range }: AstroDay): DayNoticeKind | null {
   const durationMs = range.end - range.start;
   if (durationMs === MS_PER_DAY) {
     return null;
@@ -37,8 +35,9 @@ function findClockNotice({ range }: AstroDay): DayNotice | null {
 }
 
 /** Returns what distinguishes `day` from a 24-hour date that has every sun event. */
-export function listDayNotices(day: AstroDay): DayNotice[] {
-  return [findLightNotice(day), findClockNotice(day)].filter(
+export function listDayNotices(day: AstroDay): DayNoticeKind[] {
+  const twilightNotice = day.nauticalDusk === null ? 'twilightAllNight' : null;
+  return [findPolarNotice(day) ?? twilightNotice, findClockNotice(day)].filter(
     notice => notice !== null,
   );
 }

@@ -1,35 +1,56 @@
 import type { AdjacentAstroDays } from '../../types/astro';
+import type { LegalNights } from '../../types/score';
 import type { Translate } from '../../types/translate';
-import { MS_PER_MINUTE } from '../../utils/calendar';
-import { formatDuration } from '../format/formatTime';
-import { getSunEventTime } from './sunRows';
+import { formatCountdown } from '../today/formatCountdown';
+import { findNextLightChange, type LightChange } from '../today/lightChanges';
 
-const EVENTS_IN_ORDER = [
-  { level: 'civil', kind: 'dawn' },
-  { level: 'horizon', kind: 'dawn' },
-  { level: 'horizon', kind: 'dusk' },
-  { level: 'civil', kind: 'dusk' },
-] as const;
+/** The row of the sun table that has the texts of each cause. */
+const ROW_IDS = {
+  horizon: 'horizon',
+  shootingLight: 'civil',
+  legalNight: 'legalNight',
+} as const;
 
-/** A shorter duration would be shown as "0 min". */
-const MIN_COUNTDOWN_MS = MS_PER_MINUTE / 2;
+interface CountdownEvent extends Omit<LightChange, 'cause'> {
+  cause: keyof typeof ROW_IDS;
+}
 
-/** Returns a text such as "Sunset in 2 h 54 min", or null when `days` have no event after `now`. */
-export function formatSunCountdown(
-  t: Translate,
+function findNextSunriseOrSunset(
   { previous, current, next }: AdjacentAstroDays,
   now: number,
-): string | null {
-  for (const day of [previous, current, next]) {
-    for (const { level, kind } of EVENTS_IN_ORDER) {
-      const timestamp = getSunEventTime(day, level, kind);
-      if (timestamp !== null && timestamp - now >= MIN_COUNTDOWN_MS) {
-        return t('sunMoon.countdown', {
-          event: t(`sunMoon.row.${level}.${kind}`),
-          duration: formatDuration(t, timestamp - now),
-        });
-      }
+): CountdownEvent | null {
+  for (const { sunrise, sunset } of [previous, current, next]) {
+    if (sunrise !== null && sunrise > now) {
+      return { cause: 'horizon', period: 'dawn', time: sunrise };
+    }
+    if (sunset !== null && sunset > now) {
+      return { cause: 'horizon', period: 'dusk', time: sunset };
     }
   }
   return null;
+}
+
+/**
+ * Returns a text such as "Sunset in 2 h 54 min", or null when `days` have no event after `now`.
+ * A boundary of legal night takes precedence over a simultaneous sunrise or sunset.
+ */
+export function formatSunCountdown(
+  t: Translate,
+  days: AdjacentAstroDays,
+  legalNights: LegalNights,
+  now: number,
+): string | null {
+  const [event] = [
+    findNextLightChange(days, legalNights, now),
+    findNextSunriseOrSunset(days, now),
+  ]
+    .filter(candidate => candidate !== null)
+    .sort((first, second) => first.time - second.time);
+  if (!event) {
+    return null;
+  }
+  return t('sunMoon.countdown', {
+    event: t(`sunMoon.row.${ROW_IDS[event.cause]}.${event.period}`),
+    duration: formatCountdown(t, now, event.time),
+  });
 }

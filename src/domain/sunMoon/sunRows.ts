@@ -18,7 +18,7 @@ export interface SunRow extends Record<SunEventKind, EventText> {
   subtitle?: string;
 }
 
-export function getSunEventTime(
+function getSunEventTime(
   day: AstroDay,
   level: SunLevel,
   kind: SunEventKind,
