@@ -26,3 +26,11 @@ export function formatSignedNumber(
 export function formatPercent(t: Translate, fraction: number): string {
   return t('format.percent', { value: formatNumber(t, fraction * 100) });
 }
+
+/** Returns "5,631" in English and "5.631" in German. */
+export function formatGroupedInteger(t: Translate, value: number): string {
+  return formatNumber(t, value).replace(
+    /\B(?=(\d{3})+$)/g,
+    t('format.groupSeparator'),
+  );
+}

@@ -17,6 +17,7 @@ export const format: Texts['format'] = {
   hoursAndMinutes: '{{hours}}\u00A0h {{minutes}}\u00A0min',
   timeZone: 'Ortszeit {{city}}',
   decimalSeparator: ',',
+  groupSeparator: '.',
   percent: '{{value}}\u00A0%',
   windUnit: { kmh: 'km/h', ms: 'm/s' },
   compassPoint: {

@@ -15,6 +15,7 @@ export const format = {
   hoursAndMinutes: '{{hours}}\u00A0h {{minutes}}\u00A0min',
   timeZone: '{{city}} time',
   decimalSeparator: '.',
+  groupSeparator: ',',
   percent: '{{value}}\u00A0%',
   windUnit: { kmh: 'km/h', ms: 'm/s' },
   compassPoint: {
