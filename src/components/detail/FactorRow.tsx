@@ -9,7 +9,6 @@ import AppText from '../common/AppText';
 import Icon, { type IconName } from '../common/Icon';
 import PointsBar from './PointsBar';
 
-const ICON_SIZE = 22;
 const ICONS: Record<FactorKey, IconName> = {
   twilight: 'weather-sunset',
   wind: 'weather-windy',
@@ -55,37 +54,35 @@ export default memo(function FactorRow({
       })}
       style={styles.row}
     >
-      <View style={styles.nameRow}>
-        <Icon name={ICONS[factorKey]} size={ICON_SIZE} />
-        <AppText
-          variant="headline"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          style={styles.name}
-        >
+      <Icon name={ICONS[factorKey]} size={22} />
+      <View style={styles.texts}>
+        <AppText variant="headline" numberOfLines={1} adjustsFontSizeToFit>
           {name}
         </AppText>
-        <PointsBar points={points} color={color} />
-        <AppText
-          variant="subtitle"
-          color={color}
-          align="right"
-          style={styles.points}
-        >
-          {signedPoints}
+        <AppText variant="caption" color="textCaption">
+          {value}
         </AppText>
       </View>
-      <AppText variant="caption" color="textCaption" style={styles.value}>
-        {value}
+      <PointsBar points={points} color={color} />
+      <AppText
+        variant="subtitle"
+        color={color}
+        align="right"
+        style={styles.points}
+      >
+        {signedPoints}
       </AppText>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: spacing.card, paddingTop: 6, paddingBottom: 8 },
-  nameRow: { flexDirection: 'row', alignItems: 'center' },
-  name: { flex: 1, marginLeft: spacing.gap },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.card,
+    paddingVertical: 6,
+  },
+  texts: { flex: 1, marginLeft: spacing.gap, marginRight: 6 },
   points: { minWidth: 48 },
-  value: { marginTop: -2, marginLeft: ICON_SIZE + spacing.gap },
 });

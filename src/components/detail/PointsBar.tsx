@@ -11,47 +11,44 @@ interface PointsBarProps {
   color: ColorName;
 }
 
-/** Extends from a centre line: to the right for positive `points`, to the left for negative ones. */
+/**
+ * Extends from a zero line: to the right for positive `points`, to the left for negative ones.
+ * Only the right side reserves its width, which leaves the most room for the text on the left.
+ */
 export default function PointsBar({
   points,
   color,
 }: PointsBarProps): JSX.Element {
   const { width: screenWidth } = useWindowDimensions();
-  const trackWidth = interpolateClamped(screenWidth, [320, 390], [36, 80]);
-  const barWidth = interpolateClamped(
-    Math.abs(points),
-    [1, FULL_BAR_POINTS],
-    [3, trackWidth / 2],
-  );
+  const maxBarWidth = interpolateClamped(screenWidth, [320, 390], [18, 40]);
+  const barStyle = {
+    width: interpolateClamped(
+      Math.abs(points),
+      [1, FULL_BAR_POINTS],
+      [3, maxBarWidth],
+    ),
+    height: 8,
+    backgroundColor: colors[color],
+  };
   return (
-    <View style={[styles.track, { width: trackWidth }]}>
-      <View style={styles.centreLine} />
-      {points !== 0 && (
-        <View
-          style={[
-            styles.bar,
-            points > 0 ? styles.positive : styles.negative,
-            { width: barWidth, backgroundColor: colors[color] },
-          ]}
-        />
-      )}
+    <View style={styles.row}>
+      {points < 0 && <View style={[styles.negativeBar, barStyle]} />}
+      <View style={styles.zeroLine} />
+      <View style={{ width: maxBarWidth }}>
+        {points > 0 && <View style={[styles.positiveBar, barStyle]} />}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { alignItems: 'center', justifyContent: 'center' },
-  centreLine: {
+  row: { flexDirection: 'row', alignItems: 'center' },
+  zeroLine: {
     width: 1,
     height: 16,
     backgroundColor: colors.textCaption,
     opacity: 0.4,
   },
-  bar: { position: 'absolute', height: 8 },
-  positive: {
-    left: '50%',
-    borderTopRightRadius: 3,
-    borderBottomRightRadius: 3,
-  },
-  negative: { right: '50%', borderTopLeftRadius: 3, borderBottomLeftRadius: 3 },
+  positiveBar: { borderTopRightRadius: 3, borderBottomRightRadius: 3 },
+  negativeBar: { borderTopLeftRadius: 3, borderBottomLeftRadius: 3 },
 });
