@@ -1,17 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
+import Svg from 'react-native-svg';
 import type { ReactTestInstance } from 'react-test-renderer';
 import type { FakeDevice } from '../dev/fakes/createFakeDevice';
 import type { DeviceSetup } from '../dev/sampleData';
 import { PLOT_INSETS } from '../src/components/detail/chartLayout';
 import { performAction, pressControl, renderApp } from './renderApp';
-
-/** One point per minute of a 24-hour date. */
-const PLOT_WIDTH = 24 * 60;
 
 export function getChart(): ReactTestInstance {
   return screen.getByRole('adjustable');
@@ -22,13 +20,15 @@ export function getSelectedHourText(): string {
   return getChart().props['aria-valuetext'];
 }
 
-/** Presses the score on Today whose name starts with `scoreName`, and lays the chart out. */
+/** Returns the width of one hour on the chart of a 24-hour date. */
+export function getHourWidth(): number {
+  const { width } = getChart().findByType(Svg).props;
+  return (width - PLOT_INSETS.left - PLOT_INSETS.right) / 24;
+}
+
+/** Presses the score on Today whose name starts with `scoreName`. */
 export async function openDetail(scoreName: string): Promise<void> {
   await pressControl(new RegExp(`^${scoreName}`));
-  const width = PLOT_INSETS.left + PLOT_WIDTH + PLOT_INSETS.right;
-  await performAction(() =>
-    fireEvent(getChart(), 'layout', { nativeEvent: { layout: { width } } }),
-  );
 }
 
 export async function renderDetail(
@@ -44,7 +44,7 @@ export async function renderDetail(
 export async function scrubThroughHours(hours: number[]): Promise<void> {
   const events = hours.map(hour => ({
     state: State.ACTIVE,
-    x: PLOT_INSETS.left + hour * 60,
+    x: PLOT_INSETS.left + hour * getHourWidth(),
   }));
   await performAction(() =>
     fireGestureHandler(getByGestureTestId('chart-pan'), events),

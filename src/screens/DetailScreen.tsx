@@ -1,5 +1,6 @@
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
+import DeferredContent from '../components/common/DeferredContent';
 import ScreenLayout from '../components/common/ScreenLayout';
 import StackHeader from '../components/common/StackHeader';
 import DayNotes from '../components/detail/DayNotes';
@@ -35,12 +36,9 @@ export default function DetailScreen({
     scoreId === 'general'
       ? t('detail.generalTitle')
       : t(`species.name.${scoreId}`);
-  // No-break spaces keep the date on one line after a long location name.
-  const dateText = formatDate(t, date, 'weekdayDayMonth').replaceAll(
-    ' ',
-    '\u00A0',
+  const subtitle = useZonedSubtitle(
+    `${location.name} · ${formatDate(t, date, 'weekdayDayMonth')}`,
   );
-  const subtitle = useZonedSubtitle(`${location.name} · ${dateText}`);
 
   return (
     <ScreenLayout
@@ -78,8 +76,10 @@ export default function DetailScreen({
               <VisibleNightSit speciesId={scoreId} astro={dayForecast.astro} />
             )}
           </HourlyScores>
-          <MethodNotes scoreId={scoreId} />
-          <ScoreFooter />
+          <DeferredContent>
+            <MethodNotes scoreId={scoreId} />
+            <ScoreFooter />
+          </DeferredContent>
         </>
       ) : (
         <DetailFallback location={location} />

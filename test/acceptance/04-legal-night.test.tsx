@@ -1,9 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import {
+  getHourWidth,
   getSelectedHourText,
   renderDetail,
   scrubThroughHours,
 } from '../detailScreen';
+
+function convertXToMinutes(x: number): number {
+  return Math.round((x / getHourWidth()) * 60);
+}
 
 test('roe deer scores 0 with a "night" label at midnight', async () => {
   await renderDetail('Roe deer');
@@ -19,7 +24,9 @@ test('the chart shades legal night until 06:05 and from 20:12', async () => {
 
   const shadedMinutes = screen
     .getAllByTestId('legal-night-shade')
-    .map(({ props }) => [props.x, props.x + props.width].map(Math.round));
+    .map(({ props }) =>
+      [props.x, props.x + props.width].map(convertXToMinutes),
+    );
 
   expect(shadedMinutes).toEqual([
     [0, 6 * 60 + 5],

@@ -1,4 +1,4 @@
-import type { JSX } from 'react';
+import { memo, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ScoreChartGeometry } from '../../domain/chart/scoreChart';
@@ -17,7 +17,7 @@ interface ChartLegendProps {
 }
 
 /** Names only the layers that the chart contains. */
-export default function ChartLegend({
+export default memo(function ChartLegend({
   geometry,
 }: ChartLegendProps): JSX.Element {
   const { t } = useTranslation();
@@ -34,7 +34,7 @@ export default function ChartLegend({
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   legend: {

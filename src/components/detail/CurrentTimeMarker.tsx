@@ -5,7 +5,7 @@ import { convertTimeToX } from '../../domain/chart/hourAxis';
 import type { PlotArea } from '../../domain/chart/plotArea';
 import { colors } from '../../theme/colors';
 import { isInRange } from '../../utils/timeRange';
-import ChartLabel from './ChartLabel';
+import ChartLabel from '../common/ChartLabel';
 
 interface CurrentTimeMarkerProps {
   area: PlotArea;
@@ -20,7 +20,7 @@ export default function CurrentTimeMarker({
   if (!isInRange(now, area.range)) {
     return null;
   }
-  const x = convertTimeToX(now, area.range, area.width);
+  const x = convertTimeToX(now, area);
   return (
     <>
       <Line

@@ -2,10 +2,12 @@ import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { listSitWindows } from '../../domain/scoring/listSitWindows';
+import { findPolarNotice } from '../../domain/sunMoon/dayNotices';
 import type { DayForecast, SitWindow } from '../../types/score';
 import type { ScoreId } from '../../types/species';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
+import DayNotice from '../common/DayNotice';
 import Notice from '../common/Notice';
 import WindowNotes from '../common/WindowNotes';
 
@@ -27,7 +29,7 @@ export default function DayNotes({
 }: DayNotesProps): JSX.Element {
   const { t } = useTranslation();
   const windowsWithNotes = listSitWindows(scores[scoreId]).filter(hasNotes);
-  const polarReason = astro.missingSunEventReasons.horizon;
+  const polarNotice = findPolarNotice(astro);
   return (
     <>
       {windowsWithNotes.length > 0 && (
@@ -42,11 +44,11 @@ export default function DayNotes({
           ))}
         </Card>
       )}
-      {polarReason && (
-        <Notice
-          icon="information-outline"
-          iconColor="info"
-          message={t(`detail.polar.${polarReason}.message`)}
+      {polarNotice && (
+        <DayNotice
+          kind={polarNotice}
+          day={astro}
+          suffix={t('detail.polarEffect')}
         />
       )}
       {scoreId === 'boar' && (

@@ -60,7 +60,7 @@ export default function DaySummary({
         {polarReason ? (
           <IconText
             icon={POLAR_ICONS[polarReason]}
-            text={t(`detail.polar.${polarReason}.title`)}
+            text={t(`detail.polarTitle.${polarReason}`)}
             variant="label"
             color="text"
             iconColor="sun"

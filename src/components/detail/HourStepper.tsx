@@ -6,7 +6,7 @@ import { formatClockTime } from '../../domain/format/formatTime';
 import type { ScoreHour } from '../../types/score';
 import AppText from '../common/AppText';
 import Badge from '../common/Badge';
-import IconButton from '../common/IconButton';
+import Stepper from '../common/Stepper';
 import { useIsCompactLayout } from '../common/useIsCompactLayout';
 import { getHourColorName } from './hourColor';
 
@@ -32,41 +32,34 @@ export default function HourStepper({
   const { t } = useTranslation();
   const variant = useIsCompactLayout() ? 'subtitle' : 'number';
   return (
-    <View style={styles.row}>
-      <IconButton
-        icon="chevron-left"
-        label={t('detail.chart.previousHour')}
-        isDisabled={selectedIndex === 0}
-        onPress={() => onSelect(selectedIndex - 1)}
-      />
-      <View accessible style={styles.values}>
-        <AppText variant={variant} maxFontSizeMultiplier={MAX_DIGIT_SCALE}>
-          {formatClockTime(timeZone, hour.time)}
-        </AppText>
-        <AppText
-          variant={variant}
-          maxFontSizeMultiplier={MAX_DIGIT_SCALE}
-          color={getHourColorName(hour)}
-        >
-          {hour.score}
-        </AppText>
-        <Badge label={formatHourBand(t, hour)} />
-      </View>
-      <IconButton
-        icon="chevron-right"
-        label={t('detail.chart.nextHour')}
-        isDisabled={selectedIndex === hourCount - 1}
-        onPress={() => onSelect(selectedIndex + 1)}
-      />
+    <View style={styles.container}>
+      <Stepper
+        variant="sequence"
+        value={selectedIndex}
+        range={{ min: 0, max: hourCount - 1, step: 1 }}
+        onChange={onSelect}
+        decrementLabel={t('detail.chart.previousHour')}
+        incrementLabel={t('detail.chart.nextHour')}
+      >
+        <View accessible style={styles.values}>
+          <AppText variant={variant} maxFontSizeMultiplier={MAX_DIGIT_SCALE}>
+            {formatClockTime(timeZone, hour.time)}
+          </AppText>
+          <AppText
+            variant={variant}
+            maxFontSizeMultiplier={MAX_DIGIT_SCALE}
+            color={getHourColorName(hour)}
+          >
+            {hour.score}
+          </AppText>
+          <Badge label={formatHourBand(t, hour)} />
+        </View>
+      </Stepper>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    paddingHorizontal: 8,
-  },
+  container: { paddingHorizontal: 8 },
   values: { flexDirection: 'row', alignItems: 'center', gap: 8 },
 });

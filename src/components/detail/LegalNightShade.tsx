@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Line, Rect } from 'react-native-svg';
 import type { PlotSpan } from '../../domain/chart/plotArea';
 import { colors } from '../../theme/colors';
-import ChartLabel from './ChartLabel';
+import ChartLabel from '../common/ChartLabel';
 import { CURVE_STROKE_WIDTH, PLOT_HEIGHT } from './chartLayout';
 
 /** An upper bound of the mean character width of a chart label. */

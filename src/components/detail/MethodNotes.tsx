@@ -1,6 +1,7 @@
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getSpecies } from '../../data/species';
+import { formatGroupedInteger } from '../../domain/format/formatNumber';
 import type { ScoreId } from '../../types/species';
 import type { Translate } from '../../types/translate';
 import Notice from '../common/Notice';
@@ -16,7 +17,9 @@ function describeCurveOrigin(t: Translate, scoreId: ScoreId): string {
   const origin = getSpecies(scoreId).curveOrigin;
   return origin.kind === 'estimate'
     ? t('detail.curveOrigin.estimate')
-    : t('detail.curveOrigin.cameraTraps', { eventCount: origin.eventCount });
+    : t('detail.curveOrigin.cameraTraps', {
+        eventCount: formatGroupedInteger(t, origin.eventCount),
+      });
 }
 
 /** States the evidence behind the solunar factor and the activity curve. */

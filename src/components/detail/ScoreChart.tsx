@@ -1,4 +1,4 @@
-import type { JSX } from 'react';
+import { useCallback, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -6,6 +6,7 @@ import Svg, { G } from 'react-native-svg';
 import type { ScoreChartGeometry } from '../../domain/chart/scoreChart';
 import { formatScoreHourLabel } from '../../domain/format/formatScoreHour';
 import type { ScoreHour } from '../../types/score';
+import { useUiServices } from '../common/UiServicesContext';
 import ChartCursor from './ChartCursor';
 import { CHART_HEIGHT, PLOT_INSETS } from './chartLayout';
 import CurrentTimeMarker from './CurrentTimeMarker';
@@ -33,11 +34,19 @@ export default function ScoreChart({
   onSelect,
 }: ScoreChartProps): JSX.Element {
   const { t } = useTranslation();
+  const { haptics } = useUiServices();
   const { area, hourPoints } = geometry;
+  const handleScrub = useCallback(
+    (hourIndex: number) => {
+      haptics.triggerSelection();
+      onSelect(hourIndex);
+    },
+    [haptics, onSelect],
+  );
   const { gesture, cursorIndex } = useScrubGesture(
     hourPoints,
     selectedIndex,
-    onSelect,
+    handleScrub,
   );
 
   function handleAction({ nativeEvent }: AccessibilityActionEvent): void {
@@ -56,26 +65,22 @@ export default function ScoreChart({
         onAccessibilityAction={handleAction}
         style={styles.chart}
       >
-        {area.width > 0 && (
-          <View style={styles.layers}>
-            <Svg
-              width={PLOT_INSETS.left + area.width + PLOT_INSETS.right}
-              height={CHART_HEIGHT}
-            >
-              <G
-                transform={`translate(${PLOT_INSETS.left} ${PLOT_INSETS.top})`}
-              >
-                <ScorePlot geometry={geometry} timeZone={timeZone} />
-                <CurrentTimeMarker area={area} now={now} />
-              </G>
-            </Svg>
-            <ChartCursor
-              hourPoints={hourPoints}
-              hourIndex={cursorIndex}
-              color={getHourColorName(selectedHour)}
-            />
-          </View>
-        )}
+        <View style={styles.layers}>
+          <Svg
+            width={PLOT_INSETS.left + area.width + PLOT_INSETS.right}
+            height={CHART_HEIGHT}
+          >
+            <G transform={`translate(${PLOT_INSETS.left} ${PLOT_INSETS.top})`}>
+              <ScorePlot geometry={geometry} timeZone={timeZone} />
+              <CurrentTimeMarker area={area} now={now} />
+            </G>
+          </Svg>
+          <ChartCursor
+            hourPoints={hourPoints}
+            hourIndex={cursorIndex}
+            color={getHourColorName(selectedHour)}
+          />
+        </View>
       </View>
     </GestureDetector>
   );

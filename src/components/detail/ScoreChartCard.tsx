@@ -1,9 +1,10 @@
-import { useMemo, useState, type JSX } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useMemo, type JSX } from 'react';
+import { StyleSheet } from 'react-native';
 import { buildScoreChart } from '../../domain/chart/scoreChart';
 import type { DayForecast } from '../../types/score';
 import type { WindUnit } from '../../types/settings';
 import Card from '../common/Card';
+import { useCardInnerWidth } from '../common/useCardInnerWidth';
 import { PLOT_HEIGHT, PLOT_INSETS } from './chartLayout';
 import ChartLegend from './ChartLegend';
 import HourCaption from './HourCaption';
@@ -27,7 +28,7 @@ export default function ScoreChartCard({
   windUnit,
   now,
 }: ScoreChartCardProps): JSX.Element {
-  const [plotWidth, setPlotWidth] = useState(0);
+  const plotWidth = useCardInnerWidth() - PLOT_INSETS.left - PLOT_INSETS.right;
   const geometry = useMemo(
     () =>
       buildScoreChart(dayForecast, hour.speciesId, {
@@ -36,10 +37,6 @@ export default function ScoreChartCard({
       }),
     [dayForecast, hour.speciesId, plotWidth],
   );
-
-  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    setPlotWidth(layout.width - PLOT_INSETS.left - PLOT_INSETS.right);
-  }
 
   return (
     <Card style={styles.card}>
@@ -56,19 +53,17 @@ export default function ScoreChartCard({
         timeZone={timeZone}
         windUnit={windUnit}
       />
-      <View onLayout={handleLayout}>
-        <ScoreChart
-          geometry={geometry}
-          timeZone={timeZone}
-          now={now}
-          selectedHour={hour}
-          selectedIndex={index}
-          onSelect={selectIndex}
-        />
-      </View>
+      <ScoreChart
+        geometry={geometry}
+        timeZone={timeZone}
+        now={now}
+        selectedHour={hour}
+        selectedIndex={index}
+        onSelect={selectIndex}
+      />
       <SunTimeLabels
         astro={dayForecast.astro}
-        area={geometry.area}
+        axis={geometry.area}
         timeZone={timeZone}
       />
       <ChartLegend geometry={geometry} />

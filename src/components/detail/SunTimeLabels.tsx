@@ -1,7 +1,7 @@
-import type { JSX } from 'react';
+import { memo, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { PlotArea } from '../../domain/chart/plotArea';
+import type { TimeAxis } from '../../domain/chart/hourAxis';
 import { listSunLabels } from '../../domain/chart/sunLabels';
 import { formatClockTime } from '../../domain/format/formatTime';
 import type { AstroDay } from '../../types/astro';
@@ -15,44 +15,43 @@ const ICONS = {
 
 interface SunTimeLabelsProps {
   astro: AstroDay;
-  area: PlotArea;
+  axis: TimeAxis;
   timeZone: string;
 }
 
-export default function SunTimeLabels({
+export default memo(function SunTimeLabels({
   astro,
-  area,
+  axis,
   timeZone,
 }: SunTimeLabelsProps): JSX.Element | null {
   const { t } = useTranslation();
-  const labels = listSunLabels(astro, area);
+  const labels = listSunLabels(astro, axis);
   if (labels.length === 0) {
     return null;
   }
   return (
     <View style={styles.row}>
-      {area.width > 0 &&
-        labels.map(({ event, time, x, width }) => {
-          const clockTime = formatClockTime(timeZone, time);
-          return (
-            <View
-              key={event}
-              accessible
-              aria-label={t(`detail.chart.${event}`, { time: clockTime })}
-              style={[styles.label, { left: x, width }]}
-            >
-              <IconText
-                icon={ICONS[event]}
-                text={clockTime}
-                color="textSubtle"
-                iconColor="sun"
-              />
-            </View>
-          );
-        })}
+      {labels.map(({ event, time, x, width }) => {
+        const clockTime = formatClockTime(timeZone, time);
+        return (
+          <View
+            key={event}
+            accessible
+            aria-label={t(`detail.chart.${event}`, { time: clockTime })}
+            style={[styles.label, { left: x, width }]}
+          >
+            <IconText
+              icon={ICONS[event]}
+              text={clockTime}
+              color="textSubtle"
+              iconColor="sun"
+            />
+          </View>
+        );
+      })}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { height: 22, marginLeft: PLOT_INSETS.left, justifyContent: 'center' },

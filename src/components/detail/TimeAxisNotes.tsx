@@ -2,8 +2,10 @@ import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listTimeGaps } from '../../domain/chart/timeGaps';
 import { formatTimeRange } from '../../domain/format/formatTime';
+import { findClockNotice } from '../../domain/sunMoon/dayNotices';
 import type { DayForecast } from '../../types/score';
 import { MS_PER_HOUR } from '../../utils/calendar';
+import DayNotice from '../common/DayNotice';
 import Notice from '../common/Notice';
 
 interface TimeAxisNotesProps {
@@ -13,11 +15,11 @@ interface TimeAxisNotesProps {
 
 /** Explains a gap in the curve, and a date that has 23 or 25 hours. */
 export default function TimeAxisNotes({
-  dayForecast: { range, weatherHours },
+  dayForecast: { range, astro, weatherHours },
   timeZone,
 }: TimeAxisNotesProps): JSX.Element {
   const { t } = useTranslation();
-  const hourCount = (range.end - range.start) / MS_PER_HOUR;
+  const clockNotice = findClockNotice(astro);
   const hourRanges = weatherHours.map(({ time }) => ({
     start: time,
     end: time + MS_PER_HOUR,
@@ -35,13 +37,7 @@ export default function TimeAxisNotes({
           })}
         />
       )}
-      {hourCount !== 24 && (
-        <Notice
-          icon="clock-outline"
-          iconColor="info"
-          message={t('detail.chart.clockChange', { hourCount })}
-        />
-      )}
+      {clockNotice && <DayNotice kind={clockNotice} day={astro} />}
     </>
   );
 }

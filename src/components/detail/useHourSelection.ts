@@ -5,7 +5,6 @@ import {
 } from '../../domain/chart/hourSelection';
 import type { DayForecast, HourlyWeather, ScoreHour } from '../../types/score';
 import type { ScoreId } from '../../types/species';
-import { useUiServices } from '../common/UiServicesContext';
 
 export interface HourSelection {
   index: number;
@@ -21,7 +20,6 @@ export function useHourSelection(
   scoreId: ScoreId,
   now: number,
 ): HourSelection {
-  const { haptics } = useUiServices();
   const { hours } = dayForecast.scores[scoreId];
   const [selectedTime, setSelectedTime] = useState(
     () => findInitialHour(hours, now).time,
@@ -31,11 +29,10 @@ export function useHourSelection(
     (hourIndex: number) => {
       const time = hours[hourIndex]?.time;
       if (time !== undefined) {
-        haptics.triggerSelection();
         setSelectedTime(time);
       }
     },
-    [haptics, hours],
+    [hours],
   );
 
   const hourTimes = hours.map(({ time }) => time);

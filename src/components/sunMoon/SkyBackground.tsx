@@ -2,10 +2,19 @@ import { useId, type JSX } from 'react';
 import { interpolateColor } from 'react-native-reanimated';
 import { Circle, Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { NAUTICAL_ALTITUDE_DEG } from '../../domain/astro/sunEvents';
-import { HORIZON_Y, type SkyPoint } from '../../domain/sunMoon/skyGeometry';
+import {
+  filterPointsByAltitude,
+  HORIZON_Y,
+  type SkyPoint,
+} from '../../domain/sunMoon/skyGeometry';
 import { colors } from '../../theme/colors';
 import { skyScale } from '../../theme/sunMoon';
 
+/** The sky's colour is constant outside this range, so the gradient needs no stops there. */
+const GRADIENT_ALTITUDE_RANGE_DEG = {
+  min: Math.min(...skyScale.altitudesDeg),
+  max: Math.max(...skyScale.altitudesDeg),
+};
 const SAMPLES_PER_STAR = 3;
 const STAR_Y_VALUES = [
   62, 18, 88, 44, 104, 12, 70, 37, 95, 55, 24, 80, 48, 9, 99, 66, 31, 84, 15,
@@ -23,6 +32,10 @@ export default function SkyBackground({
   width,
 }: SkyBackgroundProps): JSX.Element {
   const gradientId = useId();
+  const stopPoints = filterPointsByAltitude(
+    sunPoints,
+    GRADIENT_ALTITUDE_RANGE_DEG,
+  );
   const starPoints = sunPoints.filter(
     ({ altitudeDeg }, index) =>
       index % SAMPLES_PER_STAR === 1 && altitudeDeg < NAUTICAL_ALTITUDE_DEG,
@@ -31,7 +44,7 @@ export default function SkyBackground({
     <>
       <Defs>
         <LinearGradient id={gradientId}>
-          {sunPoints.map(({ x, altitudeDeg }) => (
+          {stopPoints.map(({ x, altitudeDeg }) => (
             <Stop
               key={x}
               offset={x / width}

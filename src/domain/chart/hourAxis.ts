@@ -3,16 +3,21 @@ import { MS_PER_HOUR } from '../../utils/calendar';
 import { interpolateClamped } from '../../utils/math';
 import { formatClockTime } from '../format/formatTime';
 
-export interface HourTick {
+/** A horizontal axis from 0 to `width` that spans `range`. */
+export interface TimeAxis {
+  range: TimeRange;
+  width: number;
+}
+
+interface HourTick {
   time: number;
   label: string;
 }
 
-/** Maps `timestamp` onto an axis from 0 to `width` that spans `range`, clamped to its ends. */
+/** Clamps a `timestamp` outside `range` to the ends of the axis. */
 export function convertTimeToX(
   timestamp: number,
-  range: TimeRange,
-  width: number,
+  { range, width }: TimeAxis,
 ): number {
   return interpolateClamped(timestamp, [range.start, range.end], [0, width]);
 }

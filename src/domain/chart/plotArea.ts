@@ -1,12 +1,10 @@
 import type { TimeRange } from '../../types/time';
 import { interpolateClamped } from '../../utils/math';
 import { doRangesOverlap } from '../../utils/timeRange';
-import { convertTimeToX } from './hourAxis';
+import { convertTimeToX, type TimeAxis } from './hourAxis';
 
 /** The rectangle that shows `range` from left to right and the scores 100 to 0 from top to bottom. */
-export interface PlotArea {
-  range: TimeRange;
-  width: number;
+export interface PlotArea extends TimeAxis {
   height: number;
 }
 
@@ -30,25 +28,25 @@ export function convertToPoint(
   area: PlotArea,
 ): PlotPoint {
   return {
-    x: convertTimeToX(time, area.range, area.width),
+    x: convertTimeToX(time, area),
     y: convertScoreToY(score, area.height),
   };
 }
 
 export function convertToSpan(
   { start, end }: TimeRange,
-  area: PlotArea,
+  axis: TimeAxis,
 ): PlotSpan {
-  const x = convertTimeToX(start, area.range, area.width);
-  return { x, width: convertTimeToX(end, area.range, area.width) - x };
+  const x = convertTimeToX(start, axis);
+  return { x, width: convertTimeToX(end, axis) - x };
 }
 
-/** Returns the visible part of each of `ranges` that overlaps `area.range`. */
+/** Returns the visible part of each of `ranges` that overlaps `axis.range`. */
 export function convertToSpans(
   ranges: readonly TimeRange[],
-  area: PlotArea,
+  axis: TimeAxis,
 ): PlotSpan[] {
   return ranges
-    .filter(range => doRangesOverlap(range, area.range))
-    .map(range => convertToSpan(range, area));
+    .filter(range => doRangesOverlap(range, axis.range))
+    .map(range => convertToSpan(range, axis));
 }

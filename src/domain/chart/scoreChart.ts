@@ -4,6 +4,7 @@ import type { ScoreId } from '../../types/species';
 import { MS_PER_MINUTE } from '../../utils/calendar';
 import { interpolateClamped } from '../../utils/math';
 import { isInRange } from '../../utils/timeRange';
+import { listLegalNights } from '../scoring/legalNight';
 import { listSitWindows } from '../scoring/listSitWindows';
 import {
   convertToPoint,
@@ -66,9 +67,7 @@ export function buildScoreChart(
   const { hours } = scores[scoreId];
   const hasLegalNight =
     scoreId !== 'general' && getSpecies(scoreId).hasLegalNight;
-  const nights = hasLegalNight
-    ? [legalNights.morning, legalNights.evening].filter(night => night !== null)
-    : [];
+  const nights = hasLegalNight ? listLegalNights(legalNights) : [];
   return {
     area,
     curve: buildScoreCurve(hours, area),

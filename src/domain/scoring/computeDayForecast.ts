@@ -11,7 +11,7 @@ import {
   listSlotConditions,
 } from './conditions';
 import { computeScoreHour } from './hourlyScore';
-import { getLegalNights } from './legalNight';
+import { getLegalNights, listLegalNights } from './legalNight';
 import { getSitRanges } from './sitRanges';
 import { findSitWindow } from './sitWindow';
 
@@ -39,9 +39,7 @@ export function computeDayForecast({
   const context = createScoringContext(location, date, forecast);
   const hourConditions = listHourConditions(context);
   const legalNights = getLegalNights(context.days, nightOffsetMin);
-  const nightRanges = [legalNights.morning, legalNights.evening].filter(
-    night => night !== null,
-  );
+  const nightRanges = listLegalNights(legalNights);
   const sitRanges = getSitRanges(context.days);
   const morningSlots = sitRanges
     ? listSlotConditions(context, sitRanges.morning)

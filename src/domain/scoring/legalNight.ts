@@ -40,6 +40,13 @@ export function computeLegalNights(
   );
 }
 
+export function listLegalNights({
+  morning,
+  evening,
+}: LegalNights): TimeRange[] {
+  return [morning, evening].filter(night => night !== null);
+}
+
 /** Returns the first start or end of one of `nights` that lies in `range`. */
 export function findBoundaryInRange(
   nights: readonly TimeRange[],

@@ -21,11 +21,7 @@ export function formatMoonSummary(
   const { name, time } = findNextFullOrNewMoon(day.range.end);
   return t(`sunMoon.moon.summary.${name}`, {
     percent: formatPercent(t, day.illumination),
-    date: formatDate(
-      t,
-      getLocalDate(timeZone, time),
-      'weekdayDayMonth',
-    ).replaceAll(' ', '\u00A0'),
+    date: formatDate(t, getLocalDate(timeZone, time), 'weekdayDayMonth'),
   });
 }
 

@@ -1,17 +1,17 @@
-import { line } from 'd3-shape';
+import { curveNatural, line } from 'd3-shape';
 import type { Coordinates } from '../../types/location';
-import type { TimeRange } from '../../types/time';
-import { MS_PER_MINUTE } from '../../utils/calendar';
+import { MS_PER_HOUR, MS_PER_MINUTE } from '../../utils/calendar';
 import { RADIANS_PER_DEGREE } from '../../utils/math';
 import { computeMoonAltitude, computeSunAltitude } from '../astro/sky';
-import { convertTimeToX } from '../chart/hourAxis';
+import { convertTimeToX, type TimeAxis } from '../chart/hourAxis';
 
 // Distances in points from the chart's top edge
 export const HORIZON_Y = 124;
 export const PLOT_HEIGHT = 156;
 const HIGHEST_PATH_Y = 30;
 
-const SAMPLE_STEP_MS = 10 * MS_PER_MINUTE;
+/** One sample per hour suffices for a path. The sun's samples also position the twilight bands. */
+const SAMPLE_STEPS_MS = { sun: 10 * MS_PER_MINUTE, moon: MS_PER_HOUR };
 const MAX_MOON_DECLINATION_DEG = 29;
 const ALTITUDE_FUNCTIONS = {
   sun: computeSunAltitude,
@@ -20,10 +20,8 @@ const ALTITUDE_FUNCTIONS = {
 
 type CelestialBody = keyof typeof ALTITUDE_FUNCTIONS;
 
-export interface SkyViewport {
+export interface SkyViewport extends TimeAxis {
   observer: Coordinates;
-  range: TimeRange;
-  width: number;
 }
 
 export interface SkyPoint {
@@ -49,29 +47,46 @@ function convertAltitudeToY(altitudeDeg: number, lat: number): number {
 
 export function computeSkyPoint(
   body: CelestialBody,
-  { observer, range, width }: SkyViewport,
+  { observer, ...axis }: SkyViewport,
   timestamp: number,
 ): SkyPoint {
   const altitudeDeg = ALTITUDE_FUNCTIONS[body](observer, timestamp);
   return {
-    x: convertTimeToX(timestamp, range, width),
+    x: convertTimeToX(timestamp, axis),
     y: convertAltitudeToY(altitudeDeg, observer.lat),
     altitudeDeg,
   };
 }
 
-/** Samples `viewport.range` every 10 min, including both ends. */
+/** Samples `viewport.range` at equal intervals, including both ends. */
 export function sampleSkyPoints(
   body: CelestialBody,
   viewport: SkyViewport,
 ): SkyPoint[] {
   const { start, end } = viewport.range;
-  const stepCount = Math.ceil((end - start) / SAMPLE_STEP_MS);
+  const stepCount = Math.ceil((end - start) / SAMPLE_STEPS_MS[body]);
+  const stepMs = (end - start) / stepCount;
   return Array.from({ length: stepCount + 1 }, (_, index) =>
-    computeSkyPoint(body, viewport, start + index * SAMPLE_STEP_MS),
+    computeSkyPoint(body, viewport, start + index * stepMs),
+  );
+}
+
+/** Returns the points within `altitudeRangeDeg`, their neighbours and the first and last point. */
+export function filterPointsByAltitude(
+  points: readonly SkyPoint[],
+  altitudeRangeDeg: { min: number; max: number },
+): SkyPoint[] {
+  const { min, max } = altitudeRangeDeg;
+  return points.filter(
+    (_, index) =>
+      index === 0 ||
+      index === points.length - 1 ||
+      points
+        .slice(index - 1, index + 2)
+        .some(({ altitudeDeg }) => altitudeDeg > min && altitudeDeg < max),
   );
 }
 
 export function buildSkyPath(points: readonly SkyPoint[]): string {
-  return line()(points.map(({ x, y }) => [x, y])) ?? '';
+  return line().curve(curveNatural)(points.map(({ x, y }) => [x, y])) ?? '';
 }

@@ -76,6 +76,16 @@ test('a drag triggers one haptic pulse per change of the hour', async () => {
   expect(pulseListener).toHaveBeenCalledTimes(2);
 });
 
+test('an hour step triggers one haptic pulse', async () => {
+  const device = await renderDetail('Roe deer');
+  const pulseListener = jest.fn();
+  device.hapticPulses.subscribe(pulseListener);
+
+  await pressControl('Next hour');
+
+  expect(pulseListener).toHaveBeenCalledTimes(1);
+});
+
 test('keeps the selected hour when the current time passes it', async () => {
   const device = await renderDetail('Roe deer');
 

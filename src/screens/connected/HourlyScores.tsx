@@ -1,4 +1,5 @@
 import type { JSX, ReactNode } from 'react';
+import DeferredContent from '../../components/common/DeferredContent';
 import FactorList from '../../components/detail/FactorList';
 import ScoreChartCard from '../../components/detail/ScoreChartCard';
 import { useHourSelection } from '../../components/detail/useHourSelection';
@@ -33,12 +34,14 @@ export default function HourlyScores({
         windUnit={windUnit}
         now={now}
       />
-      {children}
-      <FactorList
-        hour={selection.hour}
-        timeZone={timeZone}
-        windUnit={windUnit}
-      />
+      <DeferredContent>
+        {children}
+        <FactorList
+          hour={selection.hour}
+          timeZone={timeZone}
+          windUnit={windUnit}
+        />
+      </DeferredContent>
     </>
   );
 }

@@ -31,13 +31,13 @@ describe('listHourTicks', () => {
 });
 
 describe('convertTimeToX', () => {
-  const range = { start: 1000, end: 2000 };
+  const axis = { range: { start: 1000, end: 2000 }, width: 300 };
 
   test('is linear inside the range', () => {
-    expect(convertTimeToX(1250, range, 300)).toBe(75);
+    expect(convertTimeToX(1250, axis)).toBe(75);
   });
 
   test('clamps a time after the range to the width', () => {
-    expect(convertTimeToX(2500, range, 300)).toBe(300);
+    expect(convertTimeToX(2500, axis)).toBe(300);
   });
 });

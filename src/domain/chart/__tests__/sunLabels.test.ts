@@ -10,11 +10,7 @@ const PLOT_WIDTH = 240;
 
 function listLabels(location: Location, date: string): PlotSpan[] {
   const astro = computeAstroDay(location, date);
-  return listSunLabels(astro, {
-    range: astro.range,
-    width: PLOT_WIDTH,
-    height: 100,
-  });
+  return listSunLabels(astro, { range: astro.range, width: PLOT_WIDTH });
 }
 
 test('centres the sunrise label on 07:35', () => {

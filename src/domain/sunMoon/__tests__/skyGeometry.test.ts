@@ -5,6 +5,7 @@ import { addDays } from '../../../utils/calendar';
 import { getDateRange } from '../../../utils/timeZone';
 import {
   computeSkyPoint,
+  filterPointsByAltitude,
   HORIZON_Y,
   sampleSkyPoints,
   type SkyViewport,
@@ -80,4 +81,18 @@ test('keeps the moon below the top edge at each latitude over 20 years', () => {
       },
     ),
   );
+});
+
+test('keeps the points in an altitude range, their neighbours and both ends', () => {
+  const points = [-40, -30, -20, 0, 20, 30, 40].map(altitudeDeg => ({
+    x: 0,
+    y: 0,
+    altitudeDeg,
+  }));
+
+  const filteredPoints = filterPointsByAltitude(points, { min: -15, max: 11 });
+
+  expect(filteredPoints.map(point => point.altitudeDeg)).toEqual([
+    -40, -20, 0, 20, 40,
+  ]);
 });

@@ -6,18 +6,9 @@ export const detail: Texts['detail'] = {
   dayScore: 'Tageswert',
   loading: 'Stundenwerte werden geladen',
   needsData: 'Die Stundenwerte erscheinen, sobald die Vorhersage geladen ist.',
-  polar: {
-    staysAbove: {
-      title: 'Polartag',
-      message:
-        'Die Sonne bleibt über dem Horizont. Morgen- und Abendansitz entfallen, die Dämmerung bringt keine Punkte.',
-    },
-    staysBelow: {
-      title: 'Polarnacht',
-      message:
-        'Die Sonne bleibt unter dem Horizont. Morgen- und Abendansitz entfallen, die Dämmerung bringt keine Punkte.',
-    },
-  },
+  polarTitle: { staysAbove: 'Polartag', staysBelow: 'Polarnacht' },
+  polarEffect:
+    'Morgen- und Abendansitz entfallen, die Dämmerung bringt keine Punkte.',
   chart: {
     label: 'Wert im Tagesverlauf',
     previousHour: 'Vorherige Stunde',
@@ -32,7 +23,6 @@ export const detail: Texts['detail'] = {
     sunset: 'Sonnenuntergang um {{time}}',
     windows: 'Beste Zeiten',
     missingHours: 'Keine Wetterdaten für {{ranges}}.',
-    clockChange: 'Zeitumstellung: Dieser Tag hat {{hourCount}} Stunden.',
   },
   factors: {
     title: 'Faktoren um {{time}}',
@@ -63,7 +53,7 @@ export const detail: Texts['detail'] = {
       at: 'Bei Sonnenuntergang',
       after: '{{duration}} nach Sonnenuntergang',
     },
-    none: 'Kein Sonnenauf- oder -untergang',
+    none: 'Kein Auf- oder Untergang',
   },
   precipitation: {
     dry: 'Trocken',
@@ -76,24 +66,24 @@ export const detail: Texts['detail'] = {
   },
   temperature: {
     value: '{{value}}\u00A0°C',
-    usual: '{{temperature}}, üblich für die Jahreszeit',
+    usual: '{{temperature}}, jahreszeittypisch',
     cooler: '{{temperature}}, {{difference}}° kühler als üblich',
     warmer: '{{temperature}}, {{difference}}° wärmer als üblich',
-    noEffect: '{{temperature}}, kein Einfluss auf diese Wildart',
+    noEffect: '{{temperature}}, kein Einfluss auf diese Art',
   },
   moon: {
-    up: '{{illumination}} beleuchtet, über dem Horizont',
-    down: '{{illumination}} beleuchtet, unter dem Horizont',
+    up: '{{illumination}}, über dem Horizont',
+    down: '{{illumination}}, unter dem Horizont',
     daytime: 'Am Tag kein Einfluss',
-    noEffect: 'Kein Einfluss auf diese Wildart',
+    noEffect: 'Kein Einfluss auf diese Art',
   },
   solunar: {
     major: 'Hauptzeit',
     minor: 'Nebenzeit',
-    none: 'Keine Haupt- oder Nebenzeit',
+    none: 'Keine Solunarzeit',
   },
   limit: 'Werte reichen von 0 bis 100',
-  legalNightEnd: 'Nachtjagdverbot bis {{time}}',
+  legalNightEnd: 'Nachtjagdverbot bis\u00A0{{time}}',
   nightSit: {
     ended: 'Vorbei',
     moonlight: {
@@ -116,6 +106,6 @@ export const detail: Texts['detail'] = {
     cameraTraps:
       'Die Aktivitätskurve dieser Wildart beruht auf {{eventCount}} Wildkamera-Nachweisen.',
     estimate:
-      'Die Aktivitätskurve dieser Wildart ist geschätzt. Es gibt zu wenige offene Wildkamera-Daten.',
+      'Die Aktivitätskurve dieser Wildart ist geschätzt. Es gibt zu wenige frei verfügbare Wildkamera-Daten.',
   },
 };

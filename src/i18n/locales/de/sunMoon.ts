@@ -88,5 +88,5 @@ export const sunMoon: Texts['sunMoon'] = {
     clockChange: 'mit Zeitumstellung',
   },
   footer:
-    'Auf deinem Handy berechnet, auch ohne Empfang.\nSolunarzeiten sind kein wissenschaftlich belegtes Zeichen für Aktivität.',
+    'Auf deinem Handy berechnet, auch ohne Empfang.\nSolunarzeiten sind kein wissenschaftlich belegter Hinweis auf Aktivität.',
 };

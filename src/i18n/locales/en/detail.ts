@@ -4,18 +4,9 @@ export const detail = {
   dayScore: 'Day score',
   loading: 'Loading the hourly scores',
   needsData: 'The hourly scores appear as soon as the forecast has loaded.',
-  polar: {
-    staysAbove: {
-      title: 'Polar day',
-      message:
-        'The sun stays up, so there is no morning or evening sit and twilight adds no points.',
-    },
-    staysBelow: {
-      title: 'Polar night',
-      message:
-        'The sun stays down, so there is no morning or evening sit and twilight adds no points.',
-    },
-  },
+  polarTitle: { staysAbove: 'Polar day', staysBelow: 'Polar night' },
+  polarEffect:
+    'There is no morning or evening window, and twilight adds no points.',
   chart: {
     label: 'Score by hour',
     previousHour: 'Previous hour',
@@ -30,7 +21,6 @@ export const detail = {
     sunset: 'Sunset at {{time}}',
     windows: 'Best windows',
     missingHours: 'No weather data for {{ranges}}.',
-    clockChange: 'The clocks change, so this day has {{hourCount}} hours.',
   },
   factors: {
     title: 'What drives the score at {{time}}',
