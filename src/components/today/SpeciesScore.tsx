@@ -46,7 +46,7 @@ export default function SpeciesScore({
     return (
       <Skeleton>
         <View style={styles.row}>
-          <View style={styles.barsBlock} />
+          {!isCompact && <View style={styles.barsBlock} />}
           <View style={styles.scoreBlock} />
         </View>
       </Skeleton>

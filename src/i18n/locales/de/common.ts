@@ -22,7 +22,7 @@ export const common: Texts['common'] = {
   band: { poor: 'Schlecht', fair: 'Mäßig', good: 'Gut' },
   scoreWithBand: 'Wert {{score}}, {{band}}',
   footer: {
-    conditions: 'Die Werte zeigen Bedingungen, keine Erfolgschance.',
+    conditions: 'Werte zeigen Bedingungen, keine Erfolgschance.',
     season: 'Sie bedeuten nicht, dass Jagdzeit ist.',
   },
   nightOffset: {
