@@ -111,9 +111,11 @@ describe('saving', () => {
   test('announces a refusal to screen readers', async () => {
     await openEditor();
     await typeText('Latitude', '91');
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      'Latitude must be between −90 and 90, not 91.',
-    );
+    expect(
+      AccessibilityInfo.announceForAccessibilityWithOptions,
+    ).toHaveBeenLastCalledWith('Latitude must be between −90 and 90, not 91.', {
+      queue: true,
+    });
   });
 
   test('refuses the valid prefix of invalid coordinates', async () => {

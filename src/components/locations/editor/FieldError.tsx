@@ -1,19 +1,16 @@
-import { useEffect, type JSX } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
 import IconText from '../../common/IconText';
+import { useAnnouncement } from '../../common/useAnnouncement';
 
 interface FieldErrorProps {
   message: string;
 }
 
 export default function FieldError({ message }: FieldErrorProps): JSX.Element {
-  // VoiceOver has no live regions.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
+  useAnnouncement(message);
   return (
-    <View accessible role="alert" style={styles.error}>
+    <View accessible role="alert" aria-live="polite" style={styles.error}>
       <IconText
         icon="alert-circle-outline"
         text={message}
