@@ -8,7 +8,8 @@ let chart: Locator;
 beforeEach(async () => {
   page = await openScenarioPage('detail-roe', { reducedMotion: 'reduce' });
   chart = page.getByRole('slider', { name: 'Score by hour' });
-  await page.getByTestId('chart-cursor').waitFor();
+  // The factor list mounts after the chart, and the screen cannot scroll without it.
+  await waitForSelectedTime('19:00');
 });
 
 /** Returns the point at half the chart's height above `hour` on its time axis. */
