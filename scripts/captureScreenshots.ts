@@ -2,7 +2,11 @@ import { parseArgs } from 'node:util';
 import type { Page } from 'playwright-core';
 import { findLayoutProblems } from '../dev/browser/findLayoutProblems';
 import { launchChromium } from '../dev/browser/launchChromium';
-import { createPhonePage, openScenario } from '../dev/browser/openScenario';
+import {
+  createPhonePage,
+  openScenario,
+  waitUntilIdle,
+} from '../dev/browser/openScenario';
 import { startPreviewServer } from '../dev/browser/startPreviewServer';
 
 const ANIMATION_DURATION_MS = 800;
@@ -61,6 +65,7 @@ async function captureScreenshots(): Promise<void> {
       fontScale: options['font-scale'],
     });
     await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await waitUntilIdle(page);
     if (options['full-height']) {
       const overflow = await page.evaluate(measureScrollOverflow);
       await page.setViewportSize({ width, height: height + overflow });

@@ -8,6 +8,9 @@ jest.mock(
 
 setUpTests();
 
+// React's development build records a stack trace per element, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
+
 // @gorhom/bottom-sheet passes dependency arrays to Reanimated, and finds no native node in Jest.
 const IGNORED_WARNING = /\[Reanimated\].*dependenc|scrollable node handle/i;
 

@@ -28,3 +28,10 @@ export async function openScenario(
   await page.goto(`${baseUrl}?${new URLSearchParams(query).toString()}`);
   await page.waitForSelector('body[data-ready]', { timeout: READY_TIMEOUT_MS });
 }
+
+/** Resolves once React has rendered the deferred content. */
+export async function waitUntilIdle(page: Page): Promise<void> {
+  await page.evaluate(
+    () => new Promise<void>(resolve => requestIdleCallback(() => resolve())),
+  );
+}

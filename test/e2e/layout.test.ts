@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { findLayoutProblems } from '../../dev/browser/findLayoutProblems';
-import { openScenario } from '../../dev/browser/openScenario';
+import { openScenario, waitUntilIdle } from '../../dev/browser/openScenario';
 import { createPage, PREVIEW_URL } from './browser';
 
 const SCENARIO_DIRECTORY = resolve(__dirname, '../../dev/preview/scenarios');
@@ -26,9 +26,7 @@ test.each(scenarioFiles)(
     for (const scenario of Object.keys(scenarios)) {
       await openScenario(page, PREVIEW_URL, { scenario, language: 'de' });
       await page.waitForSelector('[role=button]:visible');
-      await page.evaluate(
-        () => new Promise(resolve => requestIdleCallback(resolve)),
-      );
+      await waitUntilIdle(page);
       for (const problem of await findLayoutProblems(page)) {
         problems.push(`${scenario}: ${problem}`);
       }

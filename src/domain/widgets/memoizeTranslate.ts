@@ -4,12 +4,12 @@ import type { Translate } from '../../types/translate';
 export function memoizeTranslate(t: Translate): Translate {
   const textsByArguments = new Map<string, unknown>();
 
-  function translate(...args: Parameters<Translate>): unknown {
+  function getCachedText(...args: Parameters<Translate>): unknown {
     const cacheKey = JSON.stringify(args);
     const text = textsByArguments.get(cacheKey) ?? t(...args);
     textsByArguments.set(cacheKey, text);
     return text;
   }
 
-  return translate as Translate;
+  return getCachedText as Translate;
 }

@@ -15,8 +15,6 @@ export const common: Texts['common'] = {
     settings: 'Einstellungen',
     locations: 'Reviere',
     notifications: 'Mitteilungen',
-    privacy: 'Datenschutz',
-    terms: 'Nutzungsbedingungen',
   },
   switchLocation: 'Revier wechseln, aktuell {{name}}',
   band: { poor: 'Schlecht', fair: 'Mäßig', good: 'Gut' },

@@ -13,8 +13,6 @@ export const common = {
     settings: 'Settings',
     locations: 'Hunting grounds',
     notifications: 'Notifications',
-    privacy: 'Privacy',
-    terms: 'Terms',
   },
   switchLocation: 'Switch hunting ground, now {{name}}',
   band: { poor: 'Poor', fair: 'Fair', good: 'Good' },
