@@ -13,6 +13,7 @@ import { t } from './translate';
 
 /** Loads the real store on fake services, without a UI. */
 export async function createTestStore(setup?: DeviceSetup) {
+  jest.useFakeTimers();
   const device = createFakeDevice(buildDeviceState(setup));
   const services = createFakeServices(device);
   const store = await createStoreLoader(services, t)();

@@ -39,6 +39,7 @@ export async function startApp(rootElement: HTMLElement): Promise<void> {
     emulateFontScale(Number(query.get('fontScale')));
   }
   showSystemBars(device);
+  performance.mark('registerApp');
   registerApp(createFakeServices(device));
   AppRegistry.runApplication(appName, { rootTag: rootElement });
   if (scenario) {

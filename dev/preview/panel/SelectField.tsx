@@ -18,6 +18,7 @@ export default function SelectField<Value extends string>({
     <label>
       {label}
       <select
+        aria-label={label}
         value={value}
         onChange={event => onChange(event.target.value as Value)}
       >

@@ -26,7 +26,6 @@ const SLOW_SETUP = {
   weatherMode: 'slow' as const,
 };
 
-beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
 test('concurrent refreshes of a location share one request', async () => {

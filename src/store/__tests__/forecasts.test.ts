@@ -20,7 +20,6 @@ const STALE_CACHE = generateForecastCache(
   2,
 );
 
-beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
 describe('cache', () => {

@@ -29,8 +29,6 @@ function selectVisibleScores(state: RootState) {
   )!.scores;
 }
 
-beforeEach(() => jest.useFakeTimers());
-
 test.each([
   [
     'a minute tick',

@@ -32,7 +32,6 @@ async function startStore(setup?: DeviceSetup) {
   return { store, publishSnapshot, waitForEntry };
 }
 
-beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
 test('publishes the state without a location after the first action', async () => {

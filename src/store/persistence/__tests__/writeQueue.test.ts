@@ -9,8 +9,6 @@ import { saveState } from '../../thunks/persistence';
 
 const TRUNCATED_SETTINGS = '{"version":1,"data":{"units":"ms","notifyEna';
 
-beforeEach(() => jest.useFakeTimers());
-
 test('a change is written without an explicit save', async () => {
   const { device, store } = await createTestStore();
 
