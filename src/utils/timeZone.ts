@@ -93,6 +93,13 @@ function convertFromWallClock(timeZone: string, wallClock: number): number {
 /** Returns the 23, 24 or 25 hours of the ISO `date` in `timeZone`. */
 export function getDateRange(timeZone: string, date: string): TimeRange {
   const midnight = Date.parse(date);
+  const dayIndex = midnight / MS_PER_DAY;
+  const offset = getOffsetAtDayStart(timeZone, dayIndex - 1);
+  // A date far from a clock change needs two `Intl` calls instead of five.
+  if (offset === getOffsetAtDayStart(timeZone, dayIndex + 2)) {
+    const start = midnight - offset * MS_PER_MINUTE;
+    return { start, end: start + MS_PER_DAY };
+  }
   return {
     start: convertFromWallClock(timeZone, midnight),
     end: convertFromWallClock(timeZone, midnight + MS_PER_DAY),

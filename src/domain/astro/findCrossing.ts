@@ -1,11 +1,11 @@
 import type { TimeRange } from '../../types/time';
-import { getMidpoint } from '../../utils/timeRange';
 
-const TOLERANCE_MS = 1000;
+/** An altitude is linear to within 1 s over this duration, except where it only grazes the threshold. */
+const MAX_INTERPOLATED_MS = 30_000;
 
 /**
- * Returns the time at which `getValue` crosses `threshold`, by bisection, or null when it does not.
- * `getValue` must be monotonic in `range`.
+ * Returns the time at which `getValue` crosses `threshold`, or null when it does not: bisection, then
+ * one linear interpolation. `getValue` must be monotonic in `range`.
  */
 export function findCrossing(
   getValue: (timestamp: number) => number,
@@ -13,19 +13,25 @@ export function findCrossing(
   range: TimeRange,
 ): number | null {
   let { start, end } = range;
-  const startsAbove = getValue(start) > threshold;
-  const endsAbove = getValue(end) > threshold;
+  let startValue = getValue(start);
+  let endValue = getValue(end);
+  const startsAbove = startValue > threshold;
+  const endsAbove = endValue > threshold;
   if (startsAbove === endsAbove) {
     return null;
   }
-  while (end - start > TOLERANCE_MS) {
+  while (end - start > MAX_INTERPOLATED_MS) {
     const middle = (start + end) / 2;
-    const isAbove = getValue(middle) > threshold;
+    const middleValue = getValue(middle);
+    const isAbove = middleValue > threshold;
     if (isAbove === startsAbove) {
       start = middle;
+      startValue = middleValue;
     } else {
       end = middle;
+      endValue = middleValue;
     }
   }
-  return getMidpoint({ start, end });
+  const fraction = (threshold - startValue) / (endValue - startValue);
+  return Math.round(start + fraction * (end - start));
 }

@@ -65,7 +65,8 @@ export function buildViewport(
     builtUpAreas: towns
       .slice(0, MAX_BUILT_UP_AREA_COUNT)
       .map(({ town, dot }) => ({
-        ...dot,
+        x: dot.x,
+        y: dot.y,
         radius: estimateRadiusKm(town) * pointsPerKm,
       })),
     rings,

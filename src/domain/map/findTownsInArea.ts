@@ -1,6 +1,12 @@
 import type { Coordinates } from '../../types/location';
 import type { Town, TownData } from '../../types/map';
-import { decodeTown, getCellIndex, RECORD_START } from './townEncoding';
+import {
+  decodePopulation,
+  decodeTown,
+  getCellIndex,
+  KEYS_END,
+  RECORD_START,
+} from './townEncoding';
 
 interface Area {
   center: Coordinates;
@@ -50,7 +56,10 @@ function readCell(
   minPopulation: number,
 ): Town[] {
   const text = mapData.cells[cellIndex];
-  if (text === undefined) {
+  if (
+    text === undefined ||
+    decodePopulation(text, text.indexOf(KEYS_END)) < minPopulation
+  ) {
     return [];
   }
   const cache = cellCaches.get(mapData) ?? new Map<number, DecodedCell>();

@@ -49,10 +49,11 @@ export function encodeTown(town: Town, aliases: readonly string[]): string {
 export function decodeTown(record: string, cellIndex: number): Town {
   const keysEnd = record.indexOf(KEYS_END);
   const fields = record.slice(keysEnd + 1);
+  const name = fields.slice(8);
   return {
-    name:
-      decodeURIComponent(fields.slice(8)) ||
-      capitalizeKey(record.slice(0, keysEnd)),
+    name: name
+      ? decodeURIComponent(name)
+      : capitalizeKey(record.slice(0, keysEnd)),
     population: decodePopulation(record, keysEnd),
     lat: getCellSouth(cellIndex) + decodeOffset(fields.slice(1, 3)),
     lon: getCellWest(cellIndex) + decodeOffset(fields.slice(3, 5)),

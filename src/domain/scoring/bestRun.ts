@@ -12,28 +12,39 @@ interface ScoredRange extends TimeRange {
  * equals, then the earliest. `slots` are ascending, last 10 min each and may have gaps.
  */
 export function findBestRun(slots: readonly ScoredRange[]): ScoredRange | null {
-  let best = { start: 0, end: 0, score: -Infinity };
+  let bestRun: ScoredRange | null = null;
+  let bestScore = -1;
+  let bestSlotCount = 0;
 
-  slots.forEach((firstSlot, firstIndex) => {
-    const { start } = firstSlot;
-    let { end, score: scoreSum } = firstSlot;
-    let slotCount = 1;
-    let nextSlot = slots[firstIndex + slotCount];
+  for (const [firstIndex, { start }] of slots.entries()) {
+    let end = start;
+    let scoreSum = 0;
+    let slotCount = 0;
+    let slot = slots[firstIndex];
 
-    while (nextSlot?.start === end) {
-      end = nextSlot.end;
-      scoreSum += nextSlot.score;
+    while (slot?.start === end) {
+      end = slot.end;
+      scoreSum += slot.score;
       slotCount++;
-      nextSlot = slots[firstIndex + slotCount];
+      slot = slots[firstIndex + slotCount];
 
+      // The integer comparison rejects most runs before any floating-point operation.
+      if (
+        scoreSum < (bestScore - 1) * slotCount ||
+        end - start < MIN_WINDOW_MS
+      ) {
+        continue;
+      }
       const score = Math.round(scoreSum / slotCount);
-      const isBetter =
-        score > best.score ||
-        (score === best.score && end - start > best.end - best.start);
-      if (isBetter && end - start >= MIN_WINDOW_MS) {
-        best = { start, end, score };
+      if (
+        score > bestScore ||
+        (score === bestScore && slotCount > bestSlotCount)
+      ) {
+        bestRun = { start, end, score };
+        bestScore = score;
+        bestSlotCount = slotCount;
       }
     }
-  });
-  return best.score === -Infinity ? null : best;
+  }
+  return bestRun;
 }

@@ -69,7 +69,10 @@ function listFactors(
     { key: 'moon', points: points.moon, raw: astro.moon.raw },
     astro.solunar,
   ];
-  return season ? factors.concat(season) : factors;
+  if (season) {
+    factors.push(season);
+  }
+  return factors;
 }
 
 /** Returns the score alone, without legal night and without allocating a factor list. */

@@ -44,7 +44,9 @@ export function findSitWindow(
   const runSlots = slots.filter(slot => doRangesOverlap(slot, run));
   const weatherHours = new Set(runSlots.map(slot => slot.weather.hour));
   return {
-    ...run,
+    start: run.start,
+    end: run.end,
+    score: run.score,
     kind,
     factors: computeScoreHour(middleSlot, model, []).factors,
     hazards: listHazards([...weatherHours]),
