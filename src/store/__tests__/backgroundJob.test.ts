@@ -33,10 +33,6 @@ const TWO_LOCATIONS = {
   ],
 };
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
-
 test('sends one alert when two runs overlap', async () => {
   const { device, store } = await createTestStore(buildAlertSetup());
 

@@ -15,10 +15,6 @@ function createPendingPromise(): Promise<never> {
   return new Promise(() => {});
 }
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
-
 describe('delivery', () => {
   test('stores the record before it calls schedule', async () => {
     const { device, services, store } =
