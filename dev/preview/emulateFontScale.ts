@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { Dimensions, StyleSheet, Text, type TextProps } from 'react-native';
+import {
+  Dimensions,
+  StyleSheet,
+  Text,
+  TextInput,
+  type TextProps,
+} from 'react-native';
 
 type RenderText = (props: TextProps, ref: unknown) => ReactNode;
 
@@ -23,8 +29,10 @@ export function emulateFontScale(fontScale: number): void {
     window.fontScale = fontScale;
   });
 
-  const webText = Text as unknown as { render: RenderText };
-  const renderText = webText.render;
-  webText.render = (props, ref) =>
-    renderText(scaleTextProps(props, fontScale), ref);
+  const components = [Text, TextInput] as unknown as { render: RenderText }[];
+  for (const component of components) {
+    const renderText = component.render;
+    component.render = (props, ref) =>
+      renderText(scaleTextProps(props, fontScale), ref);
+  }
 }
