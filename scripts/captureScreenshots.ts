@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
 import type { Page } from 'playwright-core';
+import { findContrastProblems } from '../dev/browser/findContrastProblems';
 import { findLayoutProblems } from '../dev/browser/findLayoutProblems';
 import { launchChromium } from '../dev/browser/launchChromium';
 import {
@@ -71,9 +72,11 @@ async function captureScreenshots(): Promise<void> {
       await page.setViewportSize({ width, height: height + overflow });
       await page.waitForTimeout(ANIMATION_DURATION_MS);
     }
-    for (const problem of await findLayoutProblems(page)) {
-      reportProblem(page, problem);
-    }
+    const problems = [
+      ...(await findLayoutProblems(page)),
+      ...(await findContrastProblems(page)),
+    ];
+    problems.forEach(problem => reportProblem(page, problem));
     const path = `${options['output-directory']}/${name}.png`;
     await page.screenshot({ path });
     console.log(path);
