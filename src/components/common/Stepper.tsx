@@ -1,8 +1,9 @@
-import type { JSX, ReactNode } from 'react';
+import { useState, type JSX, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { clampValue } from '../../utils/math';
 import IconButton from './IconButton';
 import { useUiServices } from './UiServicesContext';
+import { useAnnouncement } from './useAnnouncement';
 
 const VARIANTS = {
   amount: {
@@ -20,6 +21,8 @@ const VARIANTS = {
 interface StepperProps {
   variant: keyof typeof VARIANTS;
   value: number;
+  /** What VoiceOver speaks after a button has changed `value`. */
+  valueText?: string;
   range: { min: number; max: number; step: number };
   onChange: (value: number) => void;
   decrementLabel: string;
@@ -31,6 +34,7 @@ interface StepperProps {
 export default function Stepper({
   variant,
   value,
+  valueText,
   range,
   onChange,
   decrementLabel,
@@ -39,10 +43,14 @@ export default function Stepper({
 }: StepperProps): JSX.Element {
   const { haptics } = useUiServices();
   const { decrementIcon, incrementIcon, background } = VARIANTS[variant];
+  const [requestedValue, setRequestedValue] = useState<number | null>(null);
+  useAnnouncement(value === requestedValue ? (valueText ?? null) : null);
 
   function changeValue(delta: number): void {
+    const nextValue = clampValue(value + delta, range.min, range.max);
     haptics.triggerSelection();
-    onChange(clampValue(value + delta, range.min, range.max));
+    setRequestedValue(nextValue);
+    onChange(nextValue);
   }
 
   return (

@@ -1,7 +1,10 @@
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatHourBand } from '../../domain/format/formatScoreHour';
+import {
+  formatHourBand,
+  formatScoreHourLabel,
+} from '../../domain/format/formatScoreHour';
 import { formatClockTime } from '../../domain/format/formatTime';
 import type { ScoreHour } from '../../types/score';
 import AppText from '../common/AppText';
@@ -36,6 +39,7 @@ export default function HourStepper({
       <Stepper
         variant="sequence"
         value={selectedIndex}
+        valueText={formatScoreHourLabel(t, timeZone, hour)}
         range={{ min: 0, max: hourCount - 1, step: 1 }}
         onChange={onSelect}
         decrementLabel={t('detail.chart.previousHour')}

@@ -18,9 +18,10 @@ export default function DateStepper(): JSX.Element {
     state => selectAccessibleDates(state, location),
     shallowEqual,
   );
+  const dateText = formatRelativeDate(t, date, today);
   const title = (
     <AppText variant="headline" align="center">
-      {formatRelativeDate(t, date, today)}
+      {dateText}
     </AppText>
   );
   if (dates.length === 1) {
@@ -30,6 +31,7 @@ export default function DateStepper(): JSX.Element {
     <Stepper
       variant="sequence"
       value={dates.indexOf(date)}
+      valueText={dateText}
       range={{ min: 0, max: dates.length - 1, step: 1 }}
       onChange={index => dispatch(updateSelection({ date: dates[index] }))}
       decrementLabel={t('sunMoon.showPreviousDay')}
