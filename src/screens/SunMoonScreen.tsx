@@ -66,7 +66,7 @@ export default function SunMoonScreen(): JSX.Element {
         <SolunarCards timeZone={location.timeZone} day={day} />
       </Section>
       <AppText variant="caption" color="textCaption" align="center">
-        {t('sunMoon.footer')}
+        {`${t('sunMoon.solunar.disclaimer')}\n${t('sunMoon.offlineNote')}`}
       </AppText>
     </ScreenLayout>
   );

@@ -32,7 +32,7 @@ export default function MethodNotes({
       <Notice
         icon="information-outline"
         iconColor="info"
-        message={t('detail.solunarNote')}
+        message={t('sunMoon.solunar.disclaimer')}
       />
       <Notice
         icon="chart-bell-curve"

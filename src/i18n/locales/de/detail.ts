@@ -98,8 +98,6 @@ export const detail: Texts['detail'] = {
   },
   boarNote:
     'Schwarzwild behält nachts seine Werte, weil die Nachtjagd darauf regional verschieden geregelt ist.',
-  solunarNote:
-    'Solunar ist ein Faktor unter mehreren und kein wissenschaftlich belegter Hinweis auf Aktivität.',
   curveOrigin: {
     general:
       'Die Punkte für die Dämmerung folgen der mittleren Aktivitätskurve aller acht Wildarten.',

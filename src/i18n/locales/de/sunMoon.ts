@@ -86,7 +86,8 @@ export const sunMoon: Texts['sunMoon'] = {
     previousDay: 'ab Vortag',
     nextDay: 'bis Folgetag',
     clockChange: 'mit Zeitumstellung',
+    disclaimer:
+      'Solunar ist ein Faktor unter mehreren und kein wissenschaftlich belegter Hinweis auf Aktivität.',
   },
-  footer:
-    'Auf deinem Handy berechnet, auch ohne Empfang.\nSolunarzeiten sind kein wissenschaftlich belegter Hinweis auf Aktivität.',
+  offlineNote: 'Auf deinem Handy berechnet, auch ohne Empfang.',
 };

@@ -95,8 +95,6 @@ export const detail = {
   },
   boarNote:
     'Wild boar keeps its scores at night, because night hunting rules for it differ by region.',
-  solunarNote:
-    'Solunar is one factor among several. It is not a scientifically proven sign of activity.',
   curveOrigin: {
     general:
       'Twilight points follow the average activity curve of all eight species.',

@@ -75,7 +75,8 @@ export const sunMoon = {
     previousDay: 'starts day before',
     nextDay: 'ends next day',
     clockChange: 'with clock change',
+    disclaimer:
+      'Solunar is one factor among several. It is not a scientifically proven sign of activity.',
   },
-  footer:
-    'Worked out on your phone, no signal needed.\nSolunar is not a scientifically proven sign of activity.',
+  offlineNote: 'Worked out on your phone, no signal needed.',
 };
