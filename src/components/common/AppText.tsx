@@ -25,8 +25,9 @@ export default function AppText({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         styles.text,
-        typography[variant],
-        { color: colors[color], textAlign: align },
+        variantStyles[variant],
+        colorStyles[color],
+        align && styles[align],
         style,
       ]}
       {...textProps}
@@ -36,4 +37,14 @@ export default function AppText({
 
 const styles = StyleSheet.create({
   text: { fontVariant: ['tabular-nums'], includeFontPadding: false },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
 });
+
+const variantStyles = StyleSheet.create(typography);
+
+const colorStyles = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(colors).map(([name, color]) => [name, { color }]),
+  ),
+);
