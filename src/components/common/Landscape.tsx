@@ -1,19 +1,12 @@
 import { memo, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import horizon from '../../assets/art/horizon.json';
 import { colors } from '../../theme/colors';
 import { skyPalettes } from '../../theme/sky';
 import type { SkyState } from '../../types/astro';
 import GradientFill from './GradientFill';
-
-/** Quadratic residues scatter the stars without a visible pattern, the same on each render. */
-const STARS = Array.from({ length: 36 }, (_, index) => ({
-  cx: `${(index * index * 37 + index * 11) % 97}%`,
-  cy: `${21 + ((index * 29) % 47)}%`,
-  r: 0.5 + (index % 3) * 0.25,
-  opacity: 0.25 + (index % 4) * 0.12,
-}));
+import Stars from './Stars';
 
 interface LandscapeProps {
   skyState: SkyState;
@@ -36,10 +29,14 @@ export default memo(function Landscape({
         <GradientFill stops={palette.stops} direction="vertical" />
       </View>
       {skyState === 'night' && (
-        <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
-          {STARS.map((star, index) => (
-            <Circle key={index} fill={colors.moon} {...star} />
-          ))}
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox="0 0 390 400"
+          preserveAspectRatio="xMidYMin slice"
+          style={StyleSheet.absoluteFill}
+        >
+          <Stars top={84} width={390} height={188} />
         </Svg>
       )}
       <View style={styles.horizon}>
