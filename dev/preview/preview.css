@@ -84,8 +84,11 @@ body[data-time] {
   }
 }
 
-/* react-native-web draws a small Material 2 switch and ignores `thumbColor` while it is on. */
-div:has(> input[role='switch']) {
+/*
+ * react-native-web draws a small Material 2 switch and ignores `thumbColor` while it is on.
+ * A `div:has()` selector would make each DOM change recompute the style of the whole page.
+ */
+div[style='height: 20px; width: 40px;'] {
   width: 48px !important;
   height: 30px !important;
 
@@ -101,7 +104,7 @@ div:has(> input[role='switch']) {
     background: white !important;
   }
 
-  &:has(:checked) > :nth-child(2) {
+  > :nth-child(2):has(+ :checked) {
     left: 18px;
   }
 }
