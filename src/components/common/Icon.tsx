@@ -2,6 +2,7 @@ import MaterialDesignIcons, {
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
 import type { JSX } from 'react';
+import type { StyleProp, TextStyle } from 'react-native';
 import { colors, type ColorName } from '../../theme/colors';
 
 export type IconName = MaterialDesignIconsIconName;
@@ -10,6 +11,7 @@ interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorName;
+  style?: StyleProp<TextStyle>;
 }
 
 /** Decorative: the surrounding control or text carries the accessibility label. */
@@ -17,6 +19,7 @@ export default function Icon({
   name,
   size = 24,
   color = 'accent',
+  style,
 }: IconProps): JSX.Element {
   return (
     <MaterialDesignIcons
@@ -24,6 +27,7 @@ export default function Icon({
       name={name}
       size={size}
       color={colors[color]}
+      style={style}
     />
   );
 }
