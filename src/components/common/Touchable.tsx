@@ -16,13 +16,15 @@ export default function Touchable({
   style,
   ...pressableProps
 }: TouchableProps): JSX.Element {
+  // The label of a busy control reports the status, so it keeps its contrast.
+  const isDimmed = pressableProps.disabled && !pressableProps['aria-busy'];
   return (
     <Pressable
       role="button"
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,
-        pressableProps.disabled && styles.disabled,
+        isDimmed && styles.disabled,
       ]}
       {...pressableProps}
     />
