@@ -3,9 +3,10 @@ import type { Location } from '../../types/location';
 import type { HourlyWeather } from '../../types/score';
 import type { TimeRange } from '../../types/time';
 import type { ForecastCache } from '../../types/weather';
-import { MS_PER_HOUR, MS_PER_MINUTE } from '../../utils/calendar';
+import { MS_PER_HOUR } from '../../utils/calendar';
 import { computeAdjacentAstroDays } from '../astro/computeAstroDay';
 import { createAstroTermsFunction, type AstroTerms } from './astroTerms';
+import { SLOT_MS } from './bestRun';
 import { createSeasonalNorm } from './seasonalNorm';
 import { getWeatherHoursInRange, parseWeatherHours } from './weatherHours';
 import {
@@ -14,8 +15,6 @@ import {
   LOOKBACK_MS,
   type WeatherTerms,
 } from './weatherTerms';
-
-const SLOT_MS = 10 * MS_PER_MINUTE;
 
 /** The inputs of every score of one location and date. */
 export interface ScoringContext {
