@@ -9,6 +9,8 @@ import { computeSunEvents } from './sunEvents';
 import { computeSunPosition } from './sunPosition';
 import { samplePositions } from './trajectory';
 
+const astroDayCache = new WeakMap<Location, Map<string, AstroDay>>();
+
 /** `date` is an ISO date in the zone of `location`. */
 export function computeAstroDay(location: Location, date: string): AstroDay {
   const range = getDateRange(location.timeZone, date);
@@ -24,13 +26,21 @@ export function computeAstroDay(location: Location, date: string): AstroDay {
   };
 }
 
+function getCachedAstroDay(location: Location, date: string): AstroDay {
+  const daysByDate = astroDayCache.get(location) ?? new Map<string, AstroDay>();
+  const astroDay = daysByDate.get(date) ?? computeAstroDay(location, date);
+  astroDayCache.set(location, daysByDate.set(date, astroDay));
+  return astroDay;
+}
+
+/** Consecutive dates of one `location` object share two of their three days. */
 export function computeAdjacentAstroDays(
   location: Location,
   date: string,
 ): AdjacentAstroDays {
   return {
-    previous: computeAstroDay(location, addDays(date, -1)),
-    current: computeAstroDay(location, date),
-    next: computeAstroDay(location, addDays(date, 1)),
+    previous: getCachedAstroDay(location, addDays(date, -1)),
+    current: getCachedAstroDay(location, date),
+    next: getCachedAstroDay(location, addDays(date, 1)),
   };
 }
