@@ -2,7 +2,7 @@ import { useDeferredValue } from 'react';
 import { shallowEqual } from 'react-redux';
 import { selectAccessibleDates } from '../store/selectors/access';
 import { selectForecast } from '../store/selectors/forecasts';
-import { getMemoizedDayForecast } from '../store/selectors/scores';
+import { getMemoizedGeneralScore } from '../store/selectors/scores';
 import type { Location } from '../types/location';
 import type { DayScore } from '../types/score';
 import { useAppSelector } from './useAppStore';
@@ -32,10 +32,10 @@ export function useDeferredScoring(location: Location): DeferredScoring {
   );
 
   function scoreDate(date: string): DayScore | undefined {
-    const dayForecast =
+    return (
       forecast &&
-      getMemoizedDayForecast(forecast, location, date, nightOffsetMin);
-    return dayForecast?.scores.general;
+      getMemoizedGeneralScore(forecast, location, date, nightOffsetMin)
+    );
   }
 
   return { accessibleDates, scoreDate };

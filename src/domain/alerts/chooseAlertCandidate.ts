@@ -1,6 +1,7 @@
 import type { Location } from '../../types/location';
-import type { DayForecast, DayScore, SitWindow } from '../../types/score';
+import type { DayScore, SitWindow } from '../../types/score';
 import type { Settings } from '../../types/settings';
+import type { ScoreId } from '../../types/species';
 import { listAccessibleDates, type Access } from '../access';
 import { compareDayScores } from '../scoring/compareDayScores';
 import { findRecommendedWindow } from '../scoring/recommendedWindow';
@@ -21,11 +22,12 @@ export interface AlertCandidate {
 export interface AlertInputs extends AlertHistory {
   access: Access;
   settings: Settings;
-  /** Returns undefined when `date` needs weather data. */
+  /** Returns no score when `date` needs weather data. */
   getScores: (
     location: Location,
     date: string,
-  ) => DayForecast['scores'] | undefined;
+    scoreIds: readonly ScoreId[],
+  ) => DayScore[];
 }
 
 /** Returns the scores of the selected species on each date within the lead time. */
@@ -36,8 +38,7 @@ function listMonitoredScores(
   const dayCount = getEffectiveLeadDays(settings, access) + 1;
   return listAccessibleDates(access, location, now)
     .slice(0, dayCount)
-    .flatMap(date => getScores(location, date) ?? [])
-    .flatMap(scores => settings.notifySpecies.map(id => scores[id]));
+    .flatMap(date => getScores(location, date, settings.notifySpecies));
 }
 
 function isEligible(dayScore: DayScore, inputs: AlertInputs): boolean {

@@ -2,10 +2,11 @@ import {
   chooseAlertCandidate,
   type AlertCandidate,
 } from '../../domain/alerts/chooseAlertCandidate';
+import { computeDayScores } from '../../domain/scoring/computeDayForecast';
 import type { PermissionProblem } from '../../types/alert';
 import type { RootState } from '../types';
 import { selectAccess } from './access';
-import { selectDayForecast } from './scores';
+import { selectForecast } from './forecasts';
 
 export function selectPermissionProblem(
   state: RootState,
@@ -25,7 +26,15 @@ export function selectAlertCandidate(state: RootState): AlertCandidate | null {
     access: selectAccess(state),
     settings: state.settings,
     sentAlerts: state.sentAlerts,
-    getScores: (location, date) =>
-      selectDayForecast(state, location, date)?.scores,
+    getScores(location, date, scoreIds) {
+      const forecast = selectForecast(state, location);
+      const { nightOffsetMin } = state.settings;
+      return forecast
+        ? computeDayScores(
+            { location, date, forecast, nightOffsetMin },
+            scoreIds,
+          )
+        : [];
+    },
   });
 }

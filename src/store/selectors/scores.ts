@@ -1,19 +1,35 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { computeDayForecast } from '../../domain/scoring/computeDayForecast';
+import {
+  computeDayForecast,
+  computeDayScores,
+} from '../../domain/scoring/computeDayForecast';
 import type { Location } from '../../types/location';
-import type { DayForecast } from '../../types/score';
+import type { DayForecast, DayScore } from '../../types/score';
 import type { ForecastCache } from '../../types/weather';
 import type { RootState } from '../types';
 import { selectForecast } from './forecasts';
 
 // `forecast` is the first key, so the results are released when it is replaced.
-export const getMemoizedDayForecast = weakMapMemoize(
+const getMemoizedDayForecast = weakMapMemoize(
   (
     forecast: ForecastCache,
     location: Location,
     date: string,
     nightOffsetMin: number,
   ) => computeDayForecast({ location, date, forecast, nightOffsetMin }),
+);
+
+/** Returns undefined when `date` needs weather data. */
+export const getMemoizedGeneralScore = weakMapMemoize(
+  (
+    forecast: ForecastCache,
+    location: Location,
+    date: string,
+    nightOffsetMin: number,
+  ): DayScore | undefined =>
+    computeDayScores({ location, date, forecast, nightOffsetMin }, [
+      'general',
+    ])[0],
 );
 
 /** Returns null when `date` needs weather data. */

@@ -5,7 +5,7 @@ import type { Location } from '../../../types/location';
 import type { Settings } from '../../../types/settings';
 import type { WeatherHour } from '../../../types/weather';
 import { computeAccess } from '../../access';
-import { computeDayForecast } from '../../scoring/computeDayForecast';
+import { computeDayScores } from '../../scoring/computeDayForecast';
 import type { AlertHistory } from '../alertHistory';
 import {
   chooseAlertCandidate,
@@ -38,15 +38,13 @@ export function chooseCandidate({
     sentAlerts: [],
     now: Date.parse('2027-10-09T05:00+02:00'),
     deviceTimeZone: 'Europe/Berlin',
-    getScores(location, date) {
+    getScores(location, date, scoreIds) {
       const getHourOverrides = () => getWeather(location, date);
       const forecast = buildForecast({ location, date, getHourOverrides });
-      return computeDayForecast({
-        location,
-        date,
-        forecast,
-        nightOffsetMin: 90,
-      })?.scores;
+      return computeDayScores(
+        { location, date, forecast, nightOffsetMin: 90 },
+        scoreIds,
+      );
     },
     ...history,
   });
