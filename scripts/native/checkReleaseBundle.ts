@@ -1,6 +1,7 @@
 import assert from 'node:assert';
 import { readFileSync } from 'node:fs';
 import { relative } from 'node:path';
+import { bundleForRelease } from './bundleForRelease';
 import { OUTPUT_DIRECTORY, runCommand } from './runCommand';
 
 const HERMESC_HOST = process.platform === 'darwin' ? 'osx' : 'linux64';
@@ -11,17 +12,7 @@ const DEVELOPMENT_PATH_PATTERN = /^(dev|test|src\/.*__tests__)\//;
 export function checkReleaseBundle(platform: 'android' | 'ios'): void {
   const bundlePath = `${OUTPUT_DIRECTORY}/${platform}.bundle`;
   const sourceMapPath = `${bundlePath}.map`;
-  runCommand('react-native', [
-    'bundle',
-    `--platform=${platform}`,
-    '--dev=false',
-    // The Gradle and Xcode builds also leave minification to hermesc.
-    '--minify=false',
-    '--max-workers=2',
-    '--entry-file=index.js',
-    `--bundle-output=${bundlePath}`,
-    `--sourcemap-output=${sourceMapPath}`,
-  ]);
+  bundleForRelease(platform, 'index.js', bundlePath);
 
   const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as {
     sources: string[];
