@@ -123,6 +123,10 @@ export const scenarios: Scenarios = {
     locations: [TROMSO],
     now: Date.parse('2027-12-21T11:30+01:00'),
   }),
+  'detail-polar-night-without-twilight': buildScenario('boar', {
+    locations: [{ ...TROMSO, name: 'Ny-Ålesund', lat: 78.92, lon: 11.93 }],
+    now: Date.parse('2027-12-18T23:50+01:00'),
+  }),
   'detail-short-daylight': buildScenario('fox', {
     locations: [TROMSO],
     now: Date.parse('2027-11-24T09:30+01:00'),

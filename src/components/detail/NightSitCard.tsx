@@ -3,12 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatDate } from '../../domain/format/formatDate';
 import { formatScoreLabel } from '../../domain/format/formatScore';
-import { formatTimeRange } from '../../domain/format/formatTime';
+import {
+  formatClockTime,
+  formatTimeRange,
+} from '../../domain/format/formatTime';
+import type { NightSit } from '../../domain/scoring/nightSit';
 import { getScoreColorName } from '../../theme/scoreColor';
 import type { AstroDay } from '../../types/astro';
 import type { Location } from '../../types/location';
-import type { NightSit } from '../../types/score';
-import { addDays } from '../../utils/calendar';
+import { addDays, MS_PER_HOUR } from '../../utils/calendar';
 import AppText from '../common/AppText';
 import Badge from '../common/Badge';
 import Card from '../common/Card';
@@ -28,7 +31,7 @@ interface NightSitCardProps {
 }
 
 export default function NightSitCard({
-  nightSit: { window, moonlightHours, moonlightLevel },
+  nightSit: { range, isPolarNight, window, moonlightHours, moonlightLevel },
   eveningDate,
   astro,
   location: { lat, timeZone },
@@ -70,7 +73,11 @@ export default function NightSitCard({
           </AppText>
         ) : (
           <AppText variant="subtitle" color="textSubtle">
-            {t('sit.noWindow')}
+            {isPolarNight
+              ? t('detail.nightSit.darkness', {
+                  hours: Math.round((range.end - range.start) / MS_PER_HOUR),
+                })
+              : t('sit.noWindow')}
           </AppText>
         )}
         <View style={styles.row}>
@@ -86,6 +93,14 @@ export default function NightSitCard({
         </View>
       </View>
       {window && <WindowNotes window={window} timeZone={timeZone} />}
+      {isPolarNight && (
+        <AppText variant="secondary" color="textSubtle">
+          {t('detail.nightSit.polarAdvice', {
+            start: formatClockTime(timeZone, range.start),
+            end: formatClockTime(timeZone, range.end),
+          })}
+        </AppText>
+      )}
       <MoonlightBars hours={moonlightHours} timeZone={timeZone} now={now} />
       <AppText variant="caption" color="textCaption">
         {t('detail.nightSit.moonlightScale')}

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { FLENSBURG } from '../../../dev/sampleData';
+import { FLENSBURG, TROMSO } from '../../../dev/sampleData';
 import { buildLocation } from '../../../test/builders';
 import { renderDetail } from '../../../test/detailScreen';
 import { performAction } from '../../../test/renderApp';
@@ -35,6 +35,16 @@ test('is hidden when twilight lasts all night', async () => {
   });
 
   expect(screen.queryByText(/^Night sit/)).not.toBeOnTheScreen();
+});
+
+test('shows the hours of darkness instead of a window in polar night', async () => {
+  await renderDetail('Wild boar', {
+    locations: [TROMSO],
+    now: Date.parse('2027-12-21T11:30+01:00'),
+  });
+
+  expect(screen.getByText('16 h of darkness')).toBeOnTheScreen();
+  expect(screen.getByText(/^From 15:38 to 07:47\./)).toBeOnTheScreen();
 });
 
 test('shows the running night before dawn', async () => {

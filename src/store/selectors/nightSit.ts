@@ -2,9 +2,9 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import {
   computeNightSit,
   getNightSitDate,
+  type NightSit,
 } from '../../domain/scoring/nightSit';
 import type { Location } from '../../types/location';
-import type { NightSit } from '../../types/score';
 import type { SpeciesId } from '../../types/species';
 import type { ForecastCache } from '../../types/weather';
 import type { RootState } from '../types';

@@ -1,7 +1,7 @@
 import { buildForecast, buildLocation } from '../../../../test/builders';
 import { FLENSBURG, TROMSO } from '../../../../test/referenceLocations';
-import type { NightSit } from '../../../types/score';
-import { computeNightSit, getNightSitDate } from '../nightSit';
+import { computeAstroDay } from '../../astro/computeAstroDay';
+import { computeNightSit, getNightSitDate, type NightSit } from '../nightSit';
 import { DEFAULT_DATE, formatGermanTime } from './dayForecastBuilder';
 
 function buildNightSit({
@@ -65,7 +65,8 @@ test('roe deer has no night sit', () => {
 test.each([
   ['the night is under 60 min', FLENSBURG, '2027-06-11'],
   ['twilight lasts all night', FLENSBURG, '2027-06-21'],
-  ['the sun does not rise', TROMSO, '2027-12-21'],
+  ['the sun does not set', TROMSO, '2027-06-21'],
+  ['twilight lasts all polar night', { ...TROMSO, lat: 89 }, '2027-10-02'],
 ])('there is no night sit when %s', (_name, location, date) => {
   expect(buildNightSit({ location, date })).toBeNull();
 });
@@ -74,4 +75,45 @@ test('there is no night sit without weather data for the night', () => {
   expect(
     buildNightSit({ forecast: buildForecast({ date: '2027-10-01' }) }),
   ).toBeNull();
+});
+
+describe('in polar night', () => {
+  const date = '2027-12-13';
+
+  test('there is no window', () => {
+    expect(buildNightSit({ location: TROMSO, date })).toMatchObject({
+      isPolarNight: true,
+      window: null,
+    });
+  });
+
+  test('the night runs from nautical dusk to the next nautical dawn', () => {
+    expect(buildNightSit({ location: TROMSO, date })?.range).toEqual({
+      start: computeAstroDay(TROMSO, date).nauticalDusk,
+      end: computeAstroDay(TROMSO, '2027-12-14').nauticalDawn,
+    });
+  });
+
+  test('a full moon gives bright moonlight', () => {
+    expect(buildNightSit({ location: TROMSO, date })?.moonlightLevel).toBe(
+      'bright',
+    );
+  });
+
+  describe('without nautical twilight', () => {
+    const location = { ...TROMSO, lat: 80 };
+
+    test('the night runs from solar noon to solar noon', () => {
+      expect(buildNightSit({ location, date })?.range).toEqual({
+        start: computeAstroDay(location, date).solarNoon,
+        end: computeAstroDay(location, '2027-12-14').solarNoon,
+      });
+    });
+
+    test("the morning belongs to the previous date's night", () => {
+      const now = Date.parse('2027-12-13T10:00+01:00');
+
+      expect(getNightSitDate(location, date, now)).toBe('2027-12-12');
+    });
+  });
 });

@@ -86,6 +86,9 @@ export const detail: Texts['detail'] = {
   legalNightEnd: 'Nachtjagdverbot bis\u00A0{{time}}',
   nightSit: {
     ended: 'Vorbei',
+    darkness: '{{hours}}\u00A0h Dunkelheit',
+    polarAdvice:
+      'Von {{start}} bis {{end}}. In der Polarnacht gibt es kein bestes Zeitfenster. Richte dich nach dem Mondlicht.',
     moonlight: {
       none: 'Kein Mondlicht',
       dim: 'Wenig Mondlicht',

@@ -84,6 +84,9 @@ export const detail = {
   legalNightEnd: 'Until {{time}}',
   nightSit: {
     ended: 'Over',
+    darkness: '{{hours}}\u00A0h of darkness',
+    polarAdvice:
+      'From {{start}} to {{end}}. Polar night has no best window, so go by the moonlight.',
     moonlight: {
       none: 'No moonlight',
       dim: 'Dim moonlight',
