@@ -16,8 +16,8 @@ export default function ShimmerSkeleton({
   const isMotionReduced = useReducedMotion();
   return (
     <SkeletonPlaceholder
-      backgroundColor={colors.surface}
-      highlightColor={colors.surfaceRaised}
+      backgroundColor={colors.surfaceRaised}
+      highlightColor={colors.border}
       speed={isMotionReduced ? 0 : SHIMMER_DURATION_MS}
     >
       {children}

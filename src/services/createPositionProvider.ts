@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import Geolocation, { PositionError } from 'react-native-geolocation-service';
-import { PERMISSIONS, request } from 'react-native-permissions';
+import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 import type { PositionResult } from '../types/location';
 import type { PositionProvider } from '../types/services';
 import { MS_PER_MINUTE } from '../utils/calendar';
@@ -28,11 +28,12 @@ function readPosition(): Promise<PositionResult> {
 }
 
 async function requestPosition(): Promise<PositionResult> {
+  // On Android, `request` rejects when the app has no current activity.
   const status = await request(
     Platform.OS === 'ios'
       ? PERMISSIONS.IOS.LOCATION_WHEN_IN_USE
       : PERMISSIONS.ANDROID.ACCESS_COARSE_LOCATION,
-  );
+  ).catch(() => RESULTS.UNAVAILABLE);
   return status === 'granted' || status === 'limited'
     ? readPosition()
     : { error: status };

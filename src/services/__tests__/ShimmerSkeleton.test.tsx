@@ -2,6 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { StyleSheet, View } from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
 import { useReducedMotion } from 'react-native-reanimated';
+import { colors } from '../../theme/colors';
 import ShimmerSkeleton from '../ShimmerSkeleton';
 
 jest.mock('react-native-reanimated', () => ({ useReducedMotion: jest.fn() }));
@@ -31,4 +32,14 @@ test('renders no shimmer when motion is reduced', () => {
   renderSkeleton({ isMotionReduced: true });
 
   expect(screen.UNSAFE_queryByType(LinearGradient)).toBeNull();
+});
+
+test("fills a block with a colour that differs from a card's", () => {
+  renderSkeleton({ isMotionReduced: true });
+
+  const backgroundColors = screen
+    .UNSAFE_getAllByType(View)
+    .map(({ props }) => StyleSheet.flatten(props.style)?.backgroundColor);
+
+  expect(backgroundColors).toContain(colors.surfaceRaised);
 });

@@ -57,6 +57,12 @@ test.each(['denied', 'blocked', 'unavailable'] as const)(
   },
 );
 
+test('returns the error "unavailable" when the permission request rejects', async () => {
+  jest.mocked(request).mockRejectedValueOnce(new Error('E_INVALID_ACTIVITY'));
+
+  expect(await requestPosition()).toEqual({ error: 'unavailable' });
+});
+
 test.each([
   [PositionError.TIMEOUT, 'timeout'],
   [PositionError.POSITION_UNAVAILABLE, 'unavailable'],

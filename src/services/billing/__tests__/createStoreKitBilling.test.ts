@@ -83,12 +83,17 @@ test.each([
   ['pending', 'pending'],
   ['unavailable', 'unavailable'],
   ['EUNSPECIFIED', 'unavailable'],
-])('maps the rejection code "%s" to the reason "%s"', async (code, reason) => {
-  const { billing, storeKit } = createBilling();
-  storeKit.purchaseProduct.mockRejectedValue(createNativeError(code));
+])(
+  'maps the rejection code "%s" to the reason "%s"',
+  async (code, expectedReason) => {
+    const { billing, storeKit } = createBilling();
+    storeKit.purchaseProduct.mockRejectedValue(createNativeError(code));
 
-  await expect(billing.purchase(monthly)).rejects.toMatchObject({ reason });
-});
+    await expect(billing.purchase(monthly)).rejects.toMatchObject({
+      reason: expectedReason,
+    });
+  },
+);
 
 test('restores a subscription that the synchronization downloads', async () => {
   const { billing, storeKit } = createBilling();
