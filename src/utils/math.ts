@@ -1,3 +1,5 @@
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+
 type Interval = readonly [start: number, end: number];
 
 export function clampValue(value: number, min: number, max: number): number {
@@ -37,5 +39,3 @@ export function computeSum(values: readonly number[]): number {
 export function computeMean(values: readonly number[]): number {
   return computeSum(values) / values.length;
 }
-
-export const RADIANS_PER_DEGREE = Math.PI / 180;

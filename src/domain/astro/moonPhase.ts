@@ -90,7 +90,7 @@ export function findNextFullOrNewMoon(timestamp: number): FullOrNewMoon {
   const targetPhase = isWaxing ? 0.5 : 1;
 
   let time = timestamp + (targetPhase - phase) * MEAN_LUNATION_MS;
-  for (let count = 0; count < PHASE_SEARCH_ITERATION_COUNT; count++) {
+  for (let index = 0; index < PHASE_SEARCH_ITERATION_COUNT; index++) {
     const phaseError =
       computeModulo(computePhaseAt(time) - targetPhase + 0.5, 1) - 0.5;
     time -= phaseError * MEAN_LUNATION_MS;

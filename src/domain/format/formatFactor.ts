@@ -4,6 +4,7 @@ import type { WindUnit } from '../../types/settings';
 import type { FactorWeights, ScoreId } from '../../types/species';
 import type { Translate } from '../../types/translate';
 import { MS_PER_MINUTE } from '../../utils/calendar';
+import { MAX_USUAL_ANOMALY_C } from '../scoring/weatherTerms';
 import {
   formatNumber,
   formatPercent,
@@ -12,9 +13,6 @@ import {
 import { formatClockTime, formatDuration } from './formatTime';
 import { formatPrecipitation, formatTemperature } from './formatWeather';
 import { formatSpeedAndDirection } from './formatWindValues';
-
-/** The distance from the seasonal norm within which temperature gives no points. */
-const MAX_USUAL_ANOMALY_C = 3;
 
 interface FactorFormatOptions {
   scoreId: ScoreId;

@@ -30,9 +30,10 @@ export function findSitWindow(
     score: computeSlotScore(slot, model),
     startsHour: slot.start === slot.weather.hour.time,
   }));
-  if (
-    !scoredSlots.some(slot => slot.startsHour && slot.score >= MIN_HOURLY_SCORE)
-  ) {
+  const reachesMinScore = scoredSlots.some(
+    slot => slot.startsHour && slot.score >= MIN_HOURLY_SCORE,
+  );
+  if (!reachesMinScore) {
     return null;
   }
 

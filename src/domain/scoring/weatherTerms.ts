@@ -7,6 +7,9 @@ import { roundPoints, type Term } from './term';
 export const LOOKBACK_HOUR_COUNT = 3;
 export const LOOKBACK_MS = LOOKBACK_HOUR_COUNT * MS_PER_HOUR;
 
+/** The distance from the seasonal norm within which temperature gives no points. */
+export const MAX_USUAL_ANOMALY_C = 3;
+
 const MAX_DRIZZLE_MM = 0.5;
 const DRIZZLE_AFTER_RAIN_POINTS = 5;
 
@@ -74,8 +77,8 @@ function computeTemperatureTerm(
   return {
     points:
       anomalyC < 0
-        ? interpolateClamped(anomalyC, [-6, -3], [5, 0])
-        : interpolateClamped(anomalyC, [3, 6], [0, -5]),
+        ? interpolateClamped(anomalyC, [-6, -MAX_USUAL_ANOMALY_C], [5, 0])
+        : interpolateClamped(anomalyC, [MAX_USUAL_ANOMALY_C, 6], [0, -5]),
     raw: { tempC, anomalyC },
   };
 }

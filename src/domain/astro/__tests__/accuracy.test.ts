@@ -149,10 +149,13 @@ describe('compared with astronomy-engine up to 60° latitude', () => {
   test('the illumination at the middle of the date is within 0.0005', () => {
     assertForRandomDays(({ range, illumination }) => {
       const midday = getMidpoint(range);
-      const expected = Illumination(Body.Moon, new Date(midday)).phase_fraction;
+      const expectedFraction = Illumination(
+        Body.Moon,
+        new Date(midday),
+      ).phase_fraction;
 
-      expect(illumination).toBeCloseTo(expected, 3);
-      expect(computeMoonIllumination(midday)).toBeCloseTo(expected, 3);
+      expect(illumination).toBeCloseTo(expectedFraction, 3);
+      expect(computeMoonIllumination(midday)).toBeCloseTo(expectedFraction, 3);
     });
   });
 

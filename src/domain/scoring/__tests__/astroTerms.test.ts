@@ -40,12 +40,15 @@ describe('twilight', () => {
     [90, 18.75],
     [120, 12.5],
     [300, 12.5],
-  ])('%i min from sunset gives up to %d points', (offsetMin, points) => {
-    expect(getTerms(sunset + offsetMin * MS_PER_MINUTE).twilight).toEqual({
-      points,
-      raw: { event: 'sunset', offsetMin },
-    });
-  });
+  ])(
+    '%i min from sunset gives up to %d points',
+    (offsetMin, expectedPoints) => {
+      expect(getTerms(sunset + offsetMin * MS_PER_MINUTE).twilight).toEqual({
+        points: expectedPoints,
+        raw: { event: 'sunset', offsetMin },
+      });
+    },
+  );
 
   test('the nearest event is sunrise at dawn', () => {
     expect(getTerms(sunrise - 30 * MS_PER_MINUTE).twilight.raw).toEqual({
@@ -61,10 +64,10 @@ describe('twilight', () => {
     ['general', 18],
   ] as const)(
     'the %s curve scales the 25 points to %i at 19:00',
-    (scoreId, points) => {
+    (scoreId, expectedPoints) => {
       expect(
         findFactor(buildDayForecast(), 'twilight', 19, scoreId)?.points,
-      ).toBe(points);
+      ).toBe(expectedPoints);
     },
   );
 
@@ -126,8 +129,10 @@ describe('moon', () => {
     ['badger', 2],
   ] as const)(
     'the %s weight scales an almost full moon to %i points',
-    (scoreId, points) => {
-      expect(findFactor(fullMoonDay, 'moon', 23, scoreId)?.points).toBe(points);
+    (scoreId, expectedPoints) => {
+      expect(findFactor(fullMoonDay, 'moon', 23, scoreId)?.points).toBe(
+        expectedPoints,
+      );
     },
   );
 

@@ -2,7 +2,7 @@ import type { DayScore } from '../../../types/score';
 import { compareDayScores } from '../compareDayScores';
 import { buildDayForecast } from './dayForecastBuilder';
 
-const reference: DayScore = {
+const referenceScore: DayScore = {
   ...buildDayForecast().scores.fox,
   date: '2027-10-09',
   score: 90,
@@ -21,8 +21,8 @@ test.each<[string, Partial<DayScore>]>([
   ],
   ['equal scores of an earlier species', { speciesId: 'roe' }],
 ])('sorts first: %s', (_name, overrides) => {
-  const better = { ...reference, ...overrides };
+  const betterScore = { ...referenceScore, ...overrides };
 
-  expect(compareDayScores(better, reference)).toBeLessThan(0);
-  expect(compareDayScores(reference, better)).toBeGreaterThan(0);
+  expect(compareDayScores(betterScore, referenceScore)).toBeLessThan(0);
+  expect(compareDayScores(referenceScore, betterScore)).toBeGreaterThan(0);
 });

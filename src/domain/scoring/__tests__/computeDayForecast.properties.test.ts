@@ -12,6 +12,8 @@ import { computeModulo, computeSum } from '../../../utils/math';
 import { doRangesOverlap } from '../../../utils/timeRange';
 import { convertToWallClock } from '../../../utils/timeZone';
 import { computeAdjacentAstroDays } from '../../astro/computeAstroDay';
+import { listLegalNights } from '../legalNight';
+import { listSitWindows } from '../listSitWindows';
 import { getSitRanges } from '../sitRanges';
 import { buildDayForecast, requireValue } from './dayForecastBuilder';
 
@@ -46,9 +48,7 @@ function assertForRandomDays(
 }
 
 function listWindows(dayScores: DayScore[]): SitWindow[] {
-  return dayScores
-    .flatMap(score => [score.morningWindow, score.eveningWindow])
-    .filter(window => window !== null);
+  return dayScores.flatMap(listSitWindows);
 }
 
 test('the factors sum from 50 to the hourly score', () => {
@@ -111,9 +111,7 @@ test('a window starts at a multiple of 10 min of the local clock', () => {
 
 test('no deer window touches legal night', () => {
   assertForRandomDays(({ scores, legalNights }) => {
-    const nights = [legalNights.morning, legalNights.evening].filter(
-      night => night !== null,
-    );
+    const nights = listLegalNights(legalNights);
 
     for (const window of listWindows([scores.roe, scores.red, scores.fallow])) {
       expect(nights.filter(night => doRangesOverlap(night, window))).toEqual(

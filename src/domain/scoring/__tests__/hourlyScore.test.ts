@@ -26,10 +26,10 @@ test.each([
   ['badger', '2027-12-01', 'winterRest', -15],
 ] as const)(
   'the season of %s on %s is %s with %i points',
-  (scoreId, date, phase, points) => {
+  (scoreId, date, phase, expectedPoints) => {
     expect(
       findFactor(buildDayForecast({ date }), 'season', 12, scoreId),
-    ).toMatchObject({ points, raw: { phase } });
+    ).toMatchObject({ points: expectedPoints, raw: { phase } });
   },
 );
 

@@ -6,8 +6,8 @@ import {
   getScoreHour,
 } from './dayForecastBuilder';
 
-/** Returns a gale that pauses in `calmHours`. */
-function createGale(
+/** Returns a wind of 5 km/h in `calmHours` and 45 km/h in each other hour. */
+function createWindOverrides(
   ...calmHours: number[]
 ): (hour: number) => Partial<WeatherValues> {
   return hour => ({ windKmh: calmHours.includes(hour) ? 5 : 45 });
@@ -15,7 +15,7 @@ function createGale(
 
 test('the windows move to the calm hours of their ranges', () => {
   const { morningWindow, eveningWindow } = buildDayForecast({
-    getWeather: createGale(9, 13, 16),
+    getWeather: createWindOverrides(9, 13, 16),
   }).scores.general;
 
   expect(morningWindow).toMatchObject({
@@ -39,7 +39,7 @@ test('an evening window can lie after midnight', () => {
   const day = buildDayForecast({
     location: FLENSBURG,
     date: '2027-06-21',
-    getWeather: createGale(24),
+    getWeather: createWindOverrides(24),
   });
 
   expect(formatGermanTime(day.scores.general.eveningWindow?.start)).toBe(
@@ -87,7 +87,7 @@ test('a general window outside legal night has no boundary', () => {
 describe('with legal night from sunset at 18:42 to sunrise', () => {
   const { scores, astro } = buildDayForecast({
     nightOffsetMin: 0,
-    getWeather: createGale(7, 18, 19),
+    getWeather: createWindOverrides(7, 18, 19),
   });
 
   test('a deer window ends before the slot in which the night starts', () => {

@@ -10,14 +10,14 @@ describe('wind', () => {
     [39, -19],
     [40, -20],
     [90, -20],
-  ])('%i km/h gives %i points', (windKmh, points) => {
+  ])('%i km/h gives %i points', (windKmh, expectedPoints) => {
     const day = buildDayForecast({
       getWeather: () => ({ windKmh, windDirDeg: 250 }),
     });
 
     expect(findFactor(day, 'wind', 12)).toEqual({
       key: 'wind',
-      points,
+      points: expectedPoints,
       raw: { windKmh, windDirDeg: 250 },
     });
   });
@@ -41,8 +41,8 @@ describe('precipitation', () => {
     [1.2, -9],
     [2, -15],
     [8, -15],
-  ])('%d mm after dry hours gives %i points', (precipMm, points) => {
-    expect(findNoonFactor({ 12: precipMm })?.points).toBe(points);
+  ])('%d mm after dry hours gives %i points', (precipMm, expectedPoints) => {
+    expect(findNoonFactor({ 12: precipMm })?.points).toBe(expectedPoints);
   });
 
   test('0.5 mm gives +5 when an hour up to 3 h earlier had more', () => {
@@ -57,9 +57,12 @@ describe('precipitation', () => {
     ['the earlier hour had only 0.5 mm', { 11: 0.5, 12: 0.4 }, -3],
     ['the hour has more than 0.5 mm', { 11: 3, 12: 0.55 }, -4],
     ['the hour is dry', { 11: 3 }, 0],
-  ])('there is no drizzle bonus when %s', (_name, precipMmByHour, points) => {
-    expect(findNoonFactor(precipMmByHour)?.points).toBe(points);
-  });
+  ])(
+    'there is no drizzle bonus when %s',
+    (_name, precipMmByHour, expectedPoints) => {
+      expect(findNoonFactor(precipMmByHour)?.points).toBe(expectedPoints);
+    },
+  );
 
   test('a missing hour does not extend the 3 h', () => {
     expect(findNoonFactor({ 8: 3, 12: 0.4 }, [10])?.points).toBe(-3);
@@ -75,18 +78,21 @@ describe('pressure', () => {
     [-1.75, 0],
     [-3, -10],
     [-6, -10],
-  ])('a change of %d hPa in 3 h gives %i points', (changeHpa, points) => {
-    const day = buildDayForecast({
-      getWeather: hour => ({
-        pressureHpa: hour === 9 ? 1010 - changeHpa : 1010,
-      }),
-    });
+  ])(
+    'a change of %d hPa in 3 h gives %i points',
+    (changeHpa, expectedPoints) => {
+      const day = buildDayForecast({
+        getWeather: hour => ({
+          pressureHpa: hour === 9 ? 1010 - changeHpa : 1010,
+        }),
+      });
 
-    expect(findFactor(day, 'pressure', 12)).toMatchObject({
-      points,
-      raw: { pressureHpa: 1010, changeHpa },
-    });
-  });
+      expect(findFactor(day, 'pressure', 12)).toMatchObject({
+        points: expectedPoints,
+        raw: { pressureHpa: 1010, changeHpa },
+      });
+    },
+  );
 
   test('the trend at midnight starts at 21:00 of the previous date', () => {
     const day = buildDayForecast({
@@ -119,16 +125,19 @@ describe('temperature', () => {
     [5, -3],
     [6, -5],
     [12, -5],
-  ])('%i °C from the seasonal norm gives %i points', (anomalyC, points) => {
-    const day = buildDayForecast({
-      getWeather: (_hour, normC) => ({ tempC: normC + anomalyC }),
-    });
+  ])(
+    '%i °C from the seasonal norm gives %i points',
+    (anomalyC, expectedPoints) => {
+      const day = buildDayForecast({
+        getWeather: (_hour, normC) => ({ tempC: normC + anomalyC }),
+      });
 
-    expect(findFactor(day, 'temperature', 12)).toMatchObject({
-      points,
-      raw: { anomalyC: expect.closeTo(anomalyC) },
-    });
-  });
+      expect(findFactor(day, 'temperature', 12)).toMatchObject({
+        points: expectedPoints,
+        raw: { anomalyC: expect.closeTo(anomalyC) },
+      });
+    },
+  );
 });
 
 describe('species weights on -20 for wind, -15 for precipitation and +5 for temperature', () => {
