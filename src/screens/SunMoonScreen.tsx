@@ -2,12 +2,14 @@ import { useMemo, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../components/common/AppText';
 import DayNotice from '../components/common/DayNotice';
+import DeferredContent from '../components/common/DeferredContent';
 import ListCard from '../components/common/ListCard';
 import ScreenLayout from '../components/common/ScreenLayout';
 import Section from '../components/common/Section';
 import MoonCard from '../components/sunMoon/MoonCard';
 import SkyChart from '../components/sunMoon/SkyChart';
 import SolunarCards from '../components/sunMoon/SolunarCards';
+import SolunarNotice from '../components/sunMoon/SolunarNotice';
 import SunTable from '../components/sunMoon/SunTable';
 import { computeAdjacentAstroDays } from '../domain/astro/computeAstroDay';
 import { formatCoordinates } from '../domain/locations/formatCoordinates';
@@ -62,12 +64,15 @@ export default function SunMoonScreen(): JSX.Element {
       <Section title={t('sunMoon.moon.title')}>
         <MoonCard location={location} day={day} />
       </Section>
-      <Section title={t('sunMoon.solunar.title')}>
-        <SolunarCards timeZone={location.timeZone} day={day} />
-      </Section>
-      <AppText variant="caption" color="textCaption" align="center">
-        {`${t('sunMoon.solunar.disclaimer')}\n${t('sunMoon.offlineNote')}`}
-      </AppText>
+      <DeferredContent>
+        <Section title={t('sunMoon.solunar.title')}>
+          <SolunarCards timeZone={location.timeZone} day={day} />
+        </Section>
+        <SolunarNotice />
+        <AppText variant="caption" color="textCaption" align="center">
+          {t('sunMoon.offlineNote')}
+        </AppText>
+      </DeferredContent>
     </ScreenLayout>
   );
 }

@@ -1,35 +1,51 @@
 import type { JSX } from 'react';
-import { Text } from 'react-native-svg';
-import { colors, type ColorName } from '../../theme/colors';
+import { StyleSheet } from 'react-native';
+import { MAX_CHART_FONT_SCALE } from '../../theme/chart';
+import type { ColorName } from '../../theme/colors';
 import { fonts } from '../../theme/typography';
+import AppText from './AppText';
 
-const FONT_SIZE = 12;
+/** Wider than each label, so that `textAlign` positions the text without a measurement. */
+const BOX_WIDTH = 80;
 
 interface ChartLabelProps {
   text: string;
+  /** The centre or the right edge of the text, as `align` says. */
   x: number;
   /** The vertical centre of the text. */
   y: number;
-  anchor?: 'middle' | 'end';
+  align?: 'center' | 'right';
   color?: ColorName;
 }
 
+/** `x` and `y` are relative to the parent view. */
 export default function ChartLabel({
   text,
   x,
   y,
-  anchor = 'middle',
+  align = 'center',
   color = 'textCaption',
 }: ChartLabelProps): JSX.Element {
+  const left = x - (align === 'center' ? BOX_WIDTH / 2 : BOX_WIDTH);
   return (
-    <Text
-      transform={`translate(${x} ${y + FONT_SIZE / 3})`}
-      textAnchor={anchor}
-      fontFamily={fonts.medium}
-      fontSize={FONT_SIZE}
-      fill={colors[color]}
+    <AppText
+      variant="badge"
+      color={color}
+      align={align}
+      maxFontSizeMultiplier={MAX_CHART_FONT_SCALE}
+      style={[styles.label, { left, top: y }]}
     >
       {text}
-    </Text>
+    </AppText>
   );
 }
+
+const styles = StyleSheet.create({
+  label: {
+    position: 'absolute',
+    width: BOX_WIDTH,
+    transform: [{ translateY: '-50%' }],
+    fontFamily: fonts.medium,
+    fontVariant: ['proportional-nums'],
+  },
+});

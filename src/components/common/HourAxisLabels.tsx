@@ -1,12 +1,12 @@
 import type { JSX } from 'react';
 import {
   convertTimeToX,
+  getTickStepHours,
   listHourTicks,
   type TimeAxis,
 } from '../../domain/chart/hourAxis';
 import ChartLabel from './ChartLabel';
-
-const TICK_STEP_HOURS = 3;
+import { useChartFontScale } from './useChartFontScale';
 
 interface HourAxisLabelsProps {
   axis: TimeAxis;
@@ -17,14 +17,14 @@ interface HourAxisLabelsProps {
   isMidnightHidden?: boolean;
 }
 
-/** The SVG labels of every third local hour. */
 export default function HourAxisLabels({
   axis,
   timeZone,
   y,
   isMidnightHidden,
 }: HourAxisLabelsProps): JSX.Element {
-  const ticks = listHourTicks(timeZone, axis.range, TICK_STEP_HOURS).filter(
+  const stepHours = getTickStepHours(axis.width, useChartFontScale());
+  const ticks = listHourTicks(timeZone, axis.range, stepHours).filter(
     ({ time }) => !isMidnightHidden || time > axis.range.start,
   );
   return (

@@ -33,14 +33,11 @@ export default memo(function MoonPhaseImage({
           strokeOpacity={0.35}
           strokeWidth={3}
         />
-        {artwork.craters.map((crater, index) => (
-          <Circle
-            key={index}
-            {...crater}
-            fill={colors.moon}
-            stroke={moonColors.craterRim}
-          />
-        ))}
+        <Path
+          d={artwork.craters}
+          fill={colors.moon}
+          stroke={moonColors.craterRim}
+        />
         <Path
           d={buildMoonShadowPath({ moonPhase, illumination }, RADIUS)}
           fill={moonColors.shadow}

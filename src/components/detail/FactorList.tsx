@@ -1,6 +1,6 @@
-import type { JSX } from 'react';
+import { memo, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatFactorValue } from '../../domain/format/formatFactor';
 import { formatHourBand } from '../../domain/format/formatScoreHour';
 import { formatClockTime } from '../../domain/format/formatTime';
@@ -9,6 +9,7 @@ import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 import type { ScoreHour } from '../../types/score';
 import type { WindUnit } from '../../types/settings';
+import { interpolateClamped } from '../../utils/math';
 import AppText from '../common/AppText';
 import ListCard from '../common/ListCard';
 import Section from '../common/Section';
@@ -22,12 +23,14 @@ interface FactorListProps {
 }
 
 /** The sum that leads from `BASE_SCORE` to the score of `hour`. */
-export default function FactorList({
+export default memo(function FactorList({
   hour,
   timeZone,
   windUnit,
 }: FactorListProps): JSX.Element {
   const { t } = useTranslation();
+  const windowWidth = useWindowDimensions().width;
+  const maxBarWidth = interpolateClamped(windowWidth, [320, 390], [18, 40]);
   const time = formatClockTime(timeZone, hour.time);
   const baseTitle = t('detail.factors.baseScore');
   const totalTitle = t('detail.factors.total', { time });
@@ -51,6 +54,7 @@ export default function FactorList({
             factorKey={factor.key}
             value={formatFactorValue(t, factor, formatOptions)}
             points={factor.points}
+            maxBarWidth={maxBarWidth}
           />
         ))}
         <View
@@ -66,7 +70,7 @@ export default function FactorList({
       </ListCard>
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({
   sumRow: {

@@ -9,6 +9,9 @@ import AppText from '../common/AppText';
 import Icon, { type IconName } from '../common/Icon';
 import PointsBar from './PointsBar';
 
+/** The largest font scale at which the longest name fits on a 320 pt screen. */
+const MAX_NAME_FONT_SCALE = 1.3;
+
 const ICONS: Record<FactorKey, IconName> = {
   twilight: 'weather-sunset',
   wind: 'weather-windy',
@@ -26,6 +29,7 @@ interface FactorRowProps {
   factorKey: FactorKey;
   value: string;
   points: number;
+  maxBarWidth: number;
 }
 
 function getPointsColorName(points: number): ColorName {
@@ -39,6 +43,7 @@ export default memo(function FactorRow({
   factorKey,
   value,
   points,
+  maxBarWidth,
 }: FactorRowProps): JSX.Element {
   const { t } = useTranslation();
   const name = t(`detail.factorName.${factorKey}`);
@@ -56,14 +61,18 @@ export default memo(function FactorRow({
     >
       <Icon name={ICONS[factorKey]} size={22} />
       <View style={styles.texts}>
-        <AppText variant="headline" numberOfLines={1} adjustsFontSizeToFit>
+        <AppText
+          variant="headline"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
+        >
           {name}
         </AppText>
         <AppText variant="caption" color="textCaption">
           {value}
         </AppText>
       </View>
-      <PointsBar points={points} color={color} />
+      <PointsBar points={points} color={color} maxWidth={maxBarWidth} />
       <AppText
         variant="subtitle"
         color={color}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatNightBoundary } from '../../domain/format/formatScoreHour';
 import { formatWeatherSummary } from '../../domain/format/formatWeather';
+import { MAX_CHART_FONT_SCALE } from '../../theme/chart';
 import type { HourlyWeather, ScoreHour } from '../../types/score';
 import type { WindUnit } from '../../types/settings';
 import AppText from '../common/AppText';
@@ -29,7 +30,7 @@ export default function HourCaption({
       color={nightBoundary === null ? 'textCaption' : 'info'}
       align="center"
       numberOfLines={1}
-      adjustsFontSizeToFit
+      maxFontSizeMultiplier={MAX_CHART_FONT_SCALE}
       style={styles.caption}
     >
       {nightBoundary ?? formatWeatherSummary(t, weather, windUnit)}

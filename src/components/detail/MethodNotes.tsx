@@ -5,6 +5,7 @@ import { formatGroupedInteger } from '../../domain/format/formatNumber';
 import type { ScoreId } from '../../types/species';
 import type { Translate } from '../../types/translate';
 import Notice from '../common/Notice';
+import SolunarNotice from '../sunMoon/SolunarNotice';
 
 interface MethodNotesProps {
   scoreId: ScoreId;
@@ -29,11 +30,7 @@ export default function MethodNotes({
   const { t } = useTranslation();
   return (
     <>
-      <Notice
-        icon="information-outline"
-        iconColor="info"
-        message={t('sunMoon.solunar.disclaimer')}
-      />
+      <SolunarNotice />
       <Notice
         icon="chart-bell-curve"
         iconColor="info"

@@ -1,16 +1,21 @@
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatHourLabel } from '../../domain/chart/hourAxis';
 import { formatClockTime } from '../../domain/format/formatTime';
 import { colors } from '../../theme/colors';
+import { spacing } from '../../theme/layout';
 import type { MoonlightHour } from '../../types/score';
 import { MS_PER_HOUR } from '../../utils/calendar';
 import { isInRange } from '../../utils/timeRange';
-import AppText from '../common/AppText';
+import ChartLabel from '../common/ChartLabel';
+import { useCardInnerWidth } from '../common/useCardInnerWidth';
+import { useChartFontScale } from '../common/useChartFontScale';
 
-/** The screen width that each hour label needs. With less, only every second bar has a label. */
-const SCREEN_WIDTH_PER_LABEL = 29;
+const TRACK_HEIGHT = 42;
+const BAR_GAP = 3;
+/** An hour label and the space to the next one, at a font scale of 1. */
+const MIN_LABEL_WIDTH = 20;
 
 interface MoonlightBarsProps {
   hours: readonly MoonlightHour[];
@@ -18,14 +23,20 @@ interface MoonlightBarsProps {
   now: number;
 }
 
+/** Fills the width of a card. */
 export default function MoonlightBars({
   hours,
   timeZone,
   now,
 }: MoonlightBarsProps): JSX.Element {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
-  const labelStep = hours.length * SCREEN_WIDTH_PER_LABEL > width ? 2 : 1;
+  const rowWidth = useCardInnerWidth() - 2 * spacing.card;
+  const fontScale = useChartFontScale();
+  const hourWidth = (rowWidth + BAR_GAP) / hours.length;
+  const labelStep = Math.ceil((MIN_LABEL_WIDTH * fontScale) / hourWidth);
+  const currentHour = hours.find(({ time }) =>
+    isInRange(now, { start: time, end: time + MS_PER_HOUR }),
+  );
   const levelChanges = hours
     .filter((hour, index) => hour.level !== hours[index - 1]?.level)
     .map(({ level, time }) =>
@@ -41,40 +52,40 @@ export default function MoonlightBars({
       aria-label={levelChanges.join(', ')}
       style={styles.row}
     >
-      {hours.map(({ time, brightness }, index) => {
-        const isCurrent = isInRange(now, {
-          start: time,
-          end: time + MS_PER_HOUR,
-        });
-        return (
-          <View key={time} style={styles.column}>
-            <View style={[styles.track, isCurrent && styles.currentTrack]}>
-              <View style={[styles.bar, { height: `${brightness * 100}%` }]} />
-            </View>
-            {index % labelStep === 0 && (
-              <AppText
-                variant="caption"
-                color={isCurrent ? 'accent' : 'textCaption'}
-                align="center"
-                allowFontScaling={false}
-                style={styles.label}
-              >
-                {formatHourLabel(timeZone, time)}
-              </AppText>
-            )}
-          </View>
-        );
-      })}
+      {hours.map(({ time, brightness }) => (
+        <View
+          key={time}
+          style={[
+            styles.track,
+            { width: hourWidth - BAR_GAP },
+            time === currentHour?.time && styles.currentTrack,
+          ]}
+        >
+          {brightness > 0 && (
+            <View style={[styles.bar, { height: `${brightness * 100}%` }]} />
+          )}
+        </View>
+      ))}
+      {hours.map(
+        ({ time }, index) =>
+          index % labelStep === 0 && (
+            <ChartLabel
+              key={time}
+              text={formatHourLabel(timeZone, time)}
+              x={(index + 0.5) * hourWidth - BAR_GAP / 2}
+              y={TRACK_HEIGHT + 12}
+              color={time === currentHour?.time ? 'accent' : 'textCaption'}
+            />
+          ),
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 3, marginTop: 2 },
-  column: { flex: 1, alignItems: 'center', gap: 3 },
+  row: { flexDirection: 'row', gap: BAR_GAP, marginTop: 2, paddingBottom: 21 },
   track: {
-    alignSelf: 'stretch',
-    height: 42,
+    height: TRACK_HEIGHT,
     justifyContent: 'flex-end',
     borderRadius: 4,
     backgroundColor: colors.nightShade,
@@ -82,5 +93,4 @@ const styles = StyleSheet.create({
   },
   currentTrack: { borderWidth: 1, borderColor: colors.accent },
   bar: { backgroundColor: colors.moon, opacity: 0.85 },
-  label: { width: 20 },
 });

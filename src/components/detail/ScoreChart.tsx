@@ -2,16 +2,17 @@ import { useCallback, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Svg, { G } from 'react-native-svg';
+import { convertTimeToX } from '../../domain/chart/hourAxis';
 import type { ScoreChartGeometry } from '../../domain/chart/scoreChart';
 import { formatScoreHourLabel } from '../../domain/format/formatScoreHour';
 import type { ScoreHour } from '../../types/score';
+import { isInRange } from '../../utils/timeRange';
 import { useUiServices } from '../common/UiServicesContext';
 import ChartCursor from './ChartCursor';
-import { CHART_HEIGHT, PLOT_INSETS } from './chartLayout';
-import CurrentTimeMarker from './CurrentTimeMarker';
+import { CHART_HEIGHT } from './chartLayout';
 import { getHourColorName } from './hourColor';
 import ScorePlot from './ScorePlot';
+import ScorePlotLabels from './ScorePlotLabels';
 import { useScrubGesture } from './useScrubGesture';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -36,6 +37,10 @@ export default function ScoreChart({
   const { t } = useTranslation();
   const { haptics } = useUiServices();
   const { area, hourPoints } = geometry;
+  // Rounded, so that most minute ticks do not render the plot again.
+  const currentTimeX = isInRange(now, area.range)
+    ? Math.round(convertTimeToX(now, area))
+    : null;
   const handleScrub = useCallback(
     (hourIndex: number) => {
       haptics.triggerSelection();
@@ -65,28 +70,22 @@ export default function ScoreChart({
         onAccessibilityAction={handleAction}
         style={styles.chart}
       >
-        <View style={styles.layers}>
-          <Svg
-            width={PLOT_INSETS.left + area.width + PLOT_INSETS.right}
-            height={CHART_HEIGHT}
-          >
-            <G transform={`translate(${PLOT_INSETS.left} ${PLOT_INSETS.top})`}>
-              <ScorePlot geometry={geometry} timeZone={timeZone} />
-              <CurrentTimeMarker area={area} now={now} />
-            </G>
-          </Svg>
-          <ChartCursor
-            hourPoints={hourPoints}
-            hourIndex={cursorIndex}
-            color={getHourColorName(selectedHour)}
-          />
-        </View>
+        <ScorePlot geometry={geometry} currentTimeX={currentTimeX} />
+        <ScorePlotLabels
+          geometry={geometry}
+          timeZone={timeZone}
+          currentTimeX={currentTimeX}
+        />
+        <ChartCursor
+          hourPoints={hourPoints}
+          hourIndex={cursorIndex}
+          color={getHourColorName(selectedHour)}
+        />
       </View>
     </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  chart: { height: CHART_HEIGHT },
-  layers: { pointerEvents: 'none' },
+  chart: { height: CHART_HEIGHT, pointerEvents: 'box-only' },
 });

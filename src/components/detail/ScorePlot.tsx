@@ -1,50 +1,84 @@
 import { memo, type JSX } from 'react';
-import { Circle, Rect } from 'react-native-svg';
+import Svg, { Circle, G, Line, Path, Rect } from 'react-native-svg';
+import { convertScoreToY } from '../../domain/chart/plotArea';
 import type { ScoreChartGeometry } from '../../domain/chart/scoreChart';
+import { buildBarsPath, buildLinesPath } from '../../domain/chart/shapePaths';
 import { colors } from '../../theme/colors';
-import ChartAxes from './ChartAxes';
-import LegalNightShade from './LegalNightShade';
+import {
+  CHART_HEIGHT,
+  CURVE_STROKE_WIDTH,
+  GRID_SCORES,
+  PLOT_INSETS,
+} from './chartLayout';
 import ScoreCurve from './ScoreCurve';
 
 interface ScorePlotProps {
   geometry: ScoreChartGeometry;
-  timeZone: string;
+  /** Null when the chart's date is not today. */
+  currentTimeX: number | null;
 }
 
-/** The layers of the chart that depend neither on the selected hour nor on the current time. */
+/** The shapes of the chart. None depends on the selected hour, so a drag does not redraw them. */
 export default memo(function ScorePlot({
   geometry,
-  timeZone,
+  currentTimeX,
 }: ScorePlotProps): JSX.Element {
+  const { width, height } = geometry.area;
+  const gridPath = GRID_SCORES.map(score =>
+    buildLinesPath([{ x: 0, width }], convertScoreToY(score, height)),
+  ).join('');
   return (
-    <>
-      {geometry.windowSpans.map((span, index) => (
-        <Rect
-          key={index}
-          {...span}
-          height={geometry.area.height}
-          fill={colors.highlight}
+    <Svg
+      width={PLOT_INSETS.left + width + PLOT_INSETS.right}
+      height={CHART_HEIGHT}
+    >
+      <G transform={`translate(${PLOT_INSETS.left} ${PLOT_INSETS.top})`}>
+        {geometry.windowSpans.map((span, index) => (
+          <Rect key={index} {...span} height={height} fill={colors.highlight} />
+        ))}
+        {geometry.legalNightSpans.map((span, index) => (
+          <Rect
+            key={index}
+            testID="legal-night-shade"
+            {...span}
+            height={height}
+            fill={colors.nightShade}
+          />
+        ))}
+        <Path
+          d={buildLinesPath(geometry.legalNightSpans, height)}
+          stroke={colors.info}
+          strokeWidth={CURVE_STROKE_WIDTH}
         />
-      ))}
-      {geometry.legalNightSpans.map((span, index) => (
-        <LegalNightShade key={index} {...span} />
-      ))}
-      <ChartAxes area={geometry.area} timeZone={timeZone} />
-      {geometry.precipitationBars.map((bar, index) => (
-        <Rect key={index} {...bar} rx={1.5} fill={colors.info} opacity={0.75} />
-      ))}
-      <ScoreCurve paths={geometry.curve} visibleSpans={geometry.curveSpans} />
-      {geometry.sunEventPoints.map(({ x, y }, index) => (
-        <Circle
-          key={index}
-          cx={x}
-          cy={y}
-          r={3.5}
-          fill={colors.sun}
-          stroke={colors.surface}
-          strokeWidth={1.5}
+        <Path d={gridPath} stroke={colors.track} />
+        <Path
+          d={buildBarsPath(geometry.precipitationBars)}
+          fill={colors.info}
+          fillOpacity={0.75}
         />
-      ))}
-    </>
+        <ScoreCurve paths={geometry.curve} visibleSpans={geometry.curveSpans} />
+        {geometry.sunEventPoints.map(({ x, y }, index) => (
+          <Circle
+            key={index}
+            cx={x}
+            cy={y}
+            r={3.5}
+            fill={colors.sun}
+            stroke={colors.surface}
+            strokeWidth={1.5}
+          />
+        ))}
+        {currentTimeX !== null && (
+          <Line
+            x1={currentTimeX}
+            x2={currentTimeX}
+            y1={-4}
+            y2={height}
+            stroke={colors.textCaption}
+            strokeDasharray={[2, 4]}
+          />
+        )}
+      </G>
+    </Svg>
   );
 });

@@ -4,8 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import type { TimeAxis } from '../../domain/chart/hourAxis';
 import { listSunLabels } from '../../domain/chart/sunLabels';
 import { formatClockTime } from '../../domain/format/formatTime';
+import { MAX_CHART_FONT_SCALE } from '../../theme/chart';
 import type { AstroDay } from '../../types/astro';
-import IconText from '../common/IconText';
+import AppText from '../common/AppText';
+import Icon from '../common/Icon';
 import { PLOT_INSETS } from './chartLayout';
 
 const ICONS = {
@@ -40,12 +42,14 @@ export default memo(function SunTimeLabels({
             aria-label={t(`detail.chart.${event}`, { time: clockTime })}
             style={[styles.label, { left: x, width }]}
           >
-            <IconText
-              icon={ICONS[event]}
-              text={clockTime}
+            <Icon name={ICONS[event]} size={15} color="sun" />
+            <AppText
+              variant="caption"
               color="textSubtle"
-              iconColor="sun"
-            />
+              maxFontSizeMultiplier={MAX_CHART_FONT_SCALE}
+            >
+              {clockTime}
+            </AppText>
           </View>
         );
       })}
@@ -55,5 +59,11 @@ export default memo(function SunTimeLabels({
 
 const styles = StyleSheet.create({
   row: { height: 22, marginLeft: PLOT_INSETS.left, justifyContent: 'center' },
-  label: { position: 'absolute', alignItems: 'center' },
+  label: {
+    position: 'absolute',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+  },
 });

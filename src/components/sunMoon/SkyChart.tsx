@@ -1,7 +1,6 @@
 import type { JSX, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import Svg from 'react-native-svg';
 import { listSolunarRanges } from '../../domain/astro/solunar';
 import { convertToSpans, type PlotSpan } from '../../domain/chart/plotArea';
 import { listLegalNights } from '../../domain/scoring/legalNight';
@@ -59,14 +58,14 @@ export default function SkyChart({
             )),
           )}
         </View>
-        <Svg width={width} height={AXIS_HEIGHT}>
+        <View aria-hidden style={styles.axis}>
           <HourAxisLabels
             axis={viewport}
             timeZone={location.timeZone}
-            y={AXIS_HEIGHT / 2}
+            y={AXIS_HEIGHT / 2 - 1}
             isMidnightHidden
           />
-        </Svg>
+        </View>
       </View>
       {renderOverlay(viewport)}
     </View>
@@ -80,4 +79,5 @@ const styles = StyleSheet.create({
     backgroundColor: sunRowColors.legalNight,
   },
   marks: { height: 16, marginTop: 4, justifyContent: 'center' },
+  axis: { height: AXIS_HEIGHT },
 });

@@ -1,11 +1,12 @@
 import type { JSX } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import {
-  computeSkyPoint,
+  createSkyProjection,
   PLOT_HEIGHT,
   type SkyPoint,
   type SkyViewport,
 } from '../../domain/sunMoon/skyGeometry';
+import { MAX_CHART_FONT_SCALE } from '../../theme/chart';
 import { colors } from '../../theme/colors';
 import { radii } from '../../theme/layout';
 import { skyLabelBackground } from '../../theme/sunMoon';
@@ -25,12 +26,15 @@ interface SkyMarkersProps {
   caption: string | null;
 }
 
+function isInPlot({ y }: SkyPoint): boolean {
+  return y + DISC_SIZE / 2 <= PLOT_HEIGHT;
+}
+
 function getMarkerStyle({ x, y, altitudeDeg }: SkyPoint): ViewStyle {
   return {
     left: x - MARKER_SIZE / 2,
     top: y - MARKER_SIZE / 2,
     opacity: altitudeDeg < RISE_ALTITUDE_DEG ? 0.6 : 1,
-    display: y + DISC_SIZE / 2 > PLOT_HEIGHT ? 'none' : 'flex',
   };
 }
 
@@ -41,25 +45,31 @@ export default function SkyMarkers({
   now,
   caption,
 }: SkyMarkersProps): JSX.Element {
-  const sunPoint = computeSkyPoint('sun', viewport, now);
-  const moonPoint = computeSkyPoint('moon', viewport, now);
+  const sunPoint = createSkyProjection('sun', viewport)(now);
+  const moonPoint = createSkyProjection('moon', viewport)(now);
   return (
     <>
       <View style={[styles.timeLine, { left: sunPoint.x }]} />
-      <View style={[styles.marker, getMarkerStyle(moonPoint)]}>
-        <MoonPhaseImage
-          moonPhase={day.moonPhase}
-          illumination={day.illumination}
-          lat={viewport.observer.lat}
-          size={DISC_SIZE}
-        />
-      </View>
-      <View style={[styles.marker, styles.halo, getMarkerStyle(sunPoint)]}>
-        <View style={styles.sun} />
-      </View>
+      {isInPlot(moonPoint) && (
+        <View style={[styles.marker, getMarkerStyle(moonPoint)]}>
+          <MoonPhaseImage
+            moonPhase={day.moonPhase}
+            illumination={day.illumination}
+            lat={viewport.observer.lat}
+            size={DISC_SIZE}
+          />
+        </View>
+      )}
+      {isInPlot(sunPoint) && (
+        <View style={[styles.marker, styles.halo, getMarkerStyle(sunPoint)]}>
+          <View style={styles.sun} />
+        </View>
+      )}
       {caption !== null && (
         <View style={styles.caption}>
-          <AppText variant="badge">{caption}</AppText>
+          <AppText variant="badge" maxFontSizeMultiplier={MAX_CHART_FONT_SCALE}>
+            {caption}
+          </AppText>
         </View>
       )}
     </>

@@ -35,12 +35,11 @@ export default function SolunarCards({
             </AppText>
           </View>
           {periods.map(period => (
-            <View key={period.start}>
-              <EventTime
-                time={formatTimeRange(timeZone, period)}
-                note={formatPeriodNote(t, timeZone, period, day.range)}
-              />
-            </View>
+            <EventTime
+              key={period.start}
+              time={formatTimeRange(timeZone, period)}
+              note={formatPeriodNote(t, timeZone, period, day.range)}
+            />
           ))}
           {periods.length === 0 && (
             <EventTime note={t('sunMoon.solunar.none')} />

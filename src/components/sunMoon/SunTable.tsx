@@ -1,12 +1,12 @@
-import { Fragment, type JSX } from 'react';
+import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatEventLabel } from '../../domain/sunMoon/eventText';
 import type { SunRow } from '../../domain/sunMoon/sunRows';
+import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 import { sunRowColors } from '../../theme/sunMoon';
 import AppText from '../common/AppText';
-import Divider from '../common/Divider';
 import EventTime from './EventTime';
 
 interface SunTableProps {
@@ -38,18 +38,16 @@ function SunTableRow({ id, subtitle, dawn, dusk }: SunRow): JSX.Element {
         )}
       </View>
       {hasSharedNote ? (
-        <View style={styles.sharedCell}>
-          <EventTime {...dawn} align="right" />
-        </View>
+        <EventTime {...dawn} align="right" style={styles.sharedCell} />
       ) : (
         <View style={styles.cells}>
           {[dawn, dusk].map((event, index) => (
-            <View
+            <EventTime
               key={index}
+              {...event}
+              align="right"
               style={[styles.cell, !event.time && styles.noteCell]}
-            >
-              <EventTime {...event} align="right" />
-            </View>
+            />
           ))}
         </View>
       )}
@@ -84,10 +82,7 @@ export default function SunTable({
         </View>
       </View>
       {rows.map(row => (
-        <Fragment key={row.id}>
-          <Divider />
-          <SunTableRow {...row} />
-        </Fragment>
+        <SunTableRow key={row.id} {...row} />
       ))}
     </View>
   );
@@ -105,7 +100,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.card,
     paddingVertical: 7,
   },
-  bodyRow: { minHeight: 50 },
+  bodyRow: { minHeight: 51, borderTopWidth: 1, borderColor: colors.border },
   titles: { flexGrow: 1, flexBasis: 128, justifyContent: 'center' },
   dottedTitles: { paddingLeft: 20 },
   dot: {

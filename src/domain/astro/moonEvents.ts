@@ -10,7 +10,7 @@ import {
   type Trajectory,
 } from './trajectory';
 
-const MOON_RADIUS_KM = 1738;
+export const MOON_RADIUS_KM = 1738;
 
 /** Each transit that can lie in a date, or whose altitude extremum can. */
 const TRANSIT_INDEXES = [-2, -1, 0, 1, 2];

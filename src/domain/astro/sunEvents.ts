@@ -5,9 +5,9 @@ import { findCrossing } from './findCrossing';
 import { createTrajectory, type PositionSamples } from './trajectory';
 
 export const NAUTICAL_ALTITUDE_DEG = -12;
+export const SUN_RADIUS_KM = 695_700;
 
 const CIVIL_ALTITUDE_DEG = -6;
-const SUN_RADIUS_KM = 695_700;
 
 type SunEvents = Pick<
   AstroDay,

@@ -3,6 +3,9 @@ import { MS_PER_HOUR } from '../../utils/calendar';
 import { interpolateClamped } from '../../utils/math';
 import { formatClockTime } from '../format/formatTime';
 
+/** At a font scale of 1. It separates the labels 00 and 03 of a 23-hour date, which are 2 h apart. */
+const MIN_WIDTH_FOR_3_HOUR_TICKS = 210;
+
 /** A horizontal axis from 0 to `width` that spans `range`. */
 export interface TimeAxis {
   range: TimeRange;
@@ -25,6 +28,11 @@ export function convertTimeToX(
 /** Returns the two digits of the local hour, such as "06". */
 export function formatHourLabel(timeZone: string, timestamp: number): string {
   return formatClockTime(timeZone, timestamp).slice(0, 'HH'.length);
+}
+
+/** Returns the hours between two labels, so that they do not overlap on an axis of `axisWidth`. */
+export function getTickStepHours(axisWidth: number, fontScale: number): number {
+  return axisWidth >= MIN_WIDTH_FOR_3_HOUR_TICKS * fontScale ? 3 : 6;
 }
 
 /** Returns the hours of a date's `range` whose local hour is a multiple of `stepHours`. */

@@ -18,6 +18,11 @@ export interface PlotSpan {
   width: number;
 }
 
+export interface PlotBar extends PlotSpan {
+  y: number;
+  height: number;
+}
+
 export function convertScoreToY(score: number, height: number): number {
   return interpolateClamped(score, [0, 100], [height, 0]);
 }

@@ -11,6 +11,7 @@ import {
   convertToSpan,
   convertToSpans,
   type PlotArea,
+  type PlotBar,
   type PlotPoint,
   type PlotSpan,
 } from './plotArea';
@@ -21,11 +22,6 @@ import { listTimeGaps } from './timeGaps';
 const BAR_HALF_WIDTH_MS = 15 * MS_PER_MINUTE;
 const BAR_HEIGHT_RANGE = [3, 32] as const;
 const BAR_PRECIPITATION_RANGE_MM = [0, 4] as const;
-
-interface PlotBar extends PlotSpan {
-  y: number;
-  height: number;
-}
 
 /** All coordinates are relative to the top left corner of `area`. */
 export interface ScoreChartGeometry {

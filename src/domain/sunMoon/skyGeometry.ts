@@ -1,8 +1,9 @@
 import { curveNatural, line } from 'd3-shape';
 import type { Coordinates } from '../../types/location';
-import { MS_PER_HOUR, MS_PER_MINUTE } from '../../utils/calendar';
-import { RADIANS_PER_DEGREE } from '../../utils/math';
-import { computeMoonAltitude, computeSunAltitude } from '../astro/sky';
+import { MS_PER_HOUR } from '../../utils/calendar';
+import { interpolateClamped, RADIANS_PER_DEGREE } from '../../utils/math';
+import { createAltitudeInterpolator, type CelestialBody } from '../astro/sky';
+import { NAUTICAL_ALTITUDE_DEG } from '../astro/sunEvents';
 import { convertTimeToX, type TimeAxis } from '../chart/hourAxis';
 
 // Distances in points from the chart's top edge
@@ -10,15 +11,7 @@ export const HORIZON_Y = 124;
 export const PLOT_HEIGHT = 156;
 const HIGHEST_PATH_Y = 30;
 
-/** One sample per hour suffices for a path. The sun's samples also position the twilight bands. */
-const SAMPLE_STEPS_MS = { sun: 10 * MS_PER_MINUTE, moon: MS_PER_HOUR };
 const MAX_MOON_DECLINATION_DEG = 29;
-const ALTITUDE_FUNCTIONS = {
-  sun: computeSunAltitude,
-  moon: computeMoonAltitude,
-};
-
-type CelestialBody = keyof typeof ALTITUDE_FUNCTIONS;
 
 export interface SkyViewport extends TimeAxis {
   observer: Coordinates;
@@ -28,6 +21,12 @@ export interface SkyPoint {
   x: number;
   y: number;
   altitudeDeg: number;
+}
+
+type AltitudePoint = Pick<SkyPoint, 'x' | 'altitudeDeg'>;
+
+function isBetween(value: number, bounds: readonly number[]): boolean {
+  return value > Math.min(...bounds) && value < Math.max(...bounds);
 }
 
 /**
@@ -45,46 +44,89 @@ function convertAltitudeToY(altitudeDeg: number, lat: number): number {
   return HORIZON_Y - heightRatio * (HORIZON_Y - HIGHEST_PATH_Y);
 }
 
-export function computeSkyPoint(
+/** Returns the position of `body` as a function of a time in `range`. */
+export function createSkyProjection(
   body: CelestialBody,
   { observer, ...axis }: SkyViewport,
-  timestamp: number,
-): SkyPoint {
-  const altitudeDeg = ALTITUDE_FUNCTIONS[body](observer, timestamp);
-  return {
-    x: convertTimeToX(timestamp, axis),
-    y: convertAltitudeToY(altitudeDeg, observer.lat),
-    altitudeDeg,
+): (timestamp: number) => SkyPoint {
+  const getAltitudeDeg = createAltitudeInterpolator(body, observer, axis.range);
+  return timestamp => {
+    const altitudeDeg = getAltitudeDeg(timestamp);
+    return {
+      x: convertTimeToX(timestamp, axis),
+      y: convertAltitudeToY(altitudeDeg, observer.lat),
+      altitudeDeg,
+    };
   };
 }
 
-/** Samples `viewport.range` at equal intervals, including both ends. */
+/** Samples `viewport.range` once per hour, including both ends. */
 export function sampleSkyPoints(
   body: CelestialBody,
   viewport: SkyViewport,
 ): SkyPoint[] {
   const { start, end } = viewport.range;
-  const stepCount = Math.ceil((end - start) / SAMPLE_STEPS_MS[body]);
+  const getPoint = createSkyProjection(body, viewport);
+  const stepCount = Math.ceil((end - start) / MS_PER_HOUR);
   const stepMs = (end - start) / stepCount;
   return Array.from({ length: stepCount + 1 }, (_, index) =>
-    computeSkyPoint(body, viewport, start + index * stepMs),
+    getPoint(start + index * stepMs),
   );
 }
 
-/** Returns the points within `altitudeRangeDeg`, their neighbours and the first and last point. */
-export function filterPointsByAltitude(
-  points: readonly SkyPoint[],
-  altitudeRangeDeg: { min: number; max: number },
-): SkyPoint[] {
-  const { min, max } = altitudeRangeDeg;
-  return points.filter(
-    (_, index) =>
+/** Returns the points at which the line from `start` to `end` crosses one of `altitudesDeg`. */
+function listCrossings(
+  start: AltitudePoint,
+  end: AltitudePoint,
+  altitudesDeg: readonly number[],
+): AltitudePoint[] {
+  const domain = [start.altitudeDeg, end.altitudeDeg] as const;
+  return altitudesDeg
+    .filter(altitudeDeg => isBetween(altitudeDeg, domain))
+    .map(altitudeDeg => ({
+      x: interpolateClamped(altitudeDeg, domain, [start.x, end.x]),
+      altitudeDeg,
+    }));
+}
+
+/**
+ * Returns the stops of a gradient along `points` for a colour scale over `altitudesDeg`: both ends,
+ * the points inside the scale, and each crossing of one of its altitudes.
+ */
+export function listAltitudeStops(
+  points: readonly AltitudePoint[],
+  altitudesDeg: readonly number[],
+): AltitudePoint[] {
+  const samples = points.filter(
+    ({ altitudeDeg }, index) =>
       index === 0 ||
       index === points.length - 1 ||
-      points
-        .slice(index - 1, index + 2)
-        .some(({ altitudeDeg }) => altitudeDeg > min && altitudeDeg < max),
+      isBetween(altitudeDeg, altitudesDeg),
   );
+  const crossings = points.flatMap((point, index) => {
+    const nextPoint = points[index + 1];
+    return nextPoint ? listCrossings(point, nextPoint, altitudesDeg) : [];
+  });
+  return [...samples, ...crossings].sort((first, second) => first.x - second.x);
+}
+
+/** Returns whether the line through `sunPoints` is below nautical twilight at `x`. */
+export function isSkyDarkAt(
+  sunPoints: readonly AltitudePoint[],
+  x: number,
+): boolean {
+  const endIndex = sunPoints.findIndex(point => point.x > x);
+  const start = sunPoints[endIndex - 1];
+  const end = sunPoints[endIndex];
+  if (!start || !end) {
+    return false;
+  }
+  const altitudeDeg = interpolateClamped(
+    x,
+    [start.x, end.x],
+    [start.altitudeDeg, end.altitudeDeg],
+  );
+  return altitudeDeg < NAUTICAL_ALTITUDE_DEG;
 }
 
 export function buildSkyPath(points: readonly SkyPoint[]): string {

@@ -91,6 +91,12 @@ describe('states', () => {
     ).toBeOnTheScreen();
   });
 
+  test('says that solunar is not proven', async () => {
+    await openSunMoon();
+
+    expect(screen.getByText(/not a scientifically proven/)).toBeOnTheScreen();
+  });
+
   test('uses German on a German device', async () => {
     await openSunMoon({ languageCode: 'de' });
 

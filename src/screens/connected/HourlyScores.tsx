@@ -1,4 +1,4 @@
-import type { JSX, ReactNode } from 'react';
+import { useDeferredValue, type JSX, type ReactNode } from 'react';
 import DeferredContent from '../../components/common/DeferredContent';
 import FactorList from '../../components/detail/FactorList';
 import ScoreChartCard from '../../components/detail/ScoreChartCard';
@@ -25,6 +25,8 @@ export default function HourlyScores({
   const now = useAppSelector(state => state.clock.now);
   const windUnit = useAppSelector(state => state.settings.units);
   const selection = useHourSelection(dayForecast, scoreId, now);
+  // During a fast drag the factor list skips hours instead of delaying the chart's values.
+  const deferredHour = useDeferredValue(selection.hour);
   return (
     <>
       <ScoreChartCard
@@ -37,7 +39,7 @@ export default function HourlyScores({
       <DeferredContent>
         {children}
         <FactorList
-          hour={selection.hour}
+          hour={deferredHour}
           timeZone={timeZone}
           windUnit={windUnit}
         />

@@ -1,6 +1,6 @@
 import { MS_PER_HOUR } from '../../../utils/calendar';
 import { getDateRange } from '../../../utils/timeZone';
-import { convertTimeToX, listHourTicks } from '../hourAxis';
+import { convertTimeToX, getTickStepHours, listHourTicks } from '../hourAxis';
 
 const TIME_ZONE = 'Europe/Berlin';
 
@@ -29,6 +29,17 @@ describe('listHourTicks', () => {
     },
   );
 });
+
+test.each([
+  { axisWidth: 236, fontScale: 1, expectedHours: 3 },
+  { axisWidth: 236, fontScale: 1.3, expectedHours: 6 },
+  { axisWidth: 306, fontScale: 1.3, expectedHours: 3 },
+])(
+  'an axis of $axisWidth pt at font scale $fontScale has a tick every $expectedHours h',
+  ({ axisWidth, fontScale, expectedHours }) => {
+    expect(getTickStepHours(axisWidth, fontScale)).toBe(expectedHours);
+  },
+);
 
 describe('convertTimeToX', () => {
   const axis = { range: { start: 1000, end: 2000 }, width: 300 };

@@ -4,9 +4,10 @@ import type { Location } from '../../../types/location';
 import { addDays } from '../../../utils/calendar';
 import { getDateRange } from '../../../utils/timeZone';
 import {
-  computeSkyPoint,
-  filterPointsByAltitude,
+  createSkyProjection,
   HORIZON_Y,
+  isSkyDarkAt,
+  listAltitudeStops,
   sampleSkyPoints,
   type SkyViewport,
 } from '../skyGeometry';
@@ -43,11 +44,12 @@ test.each([
 ] as const)(
   'puts the rising %s within 2 points of the horizon',
   (body, riseTime) => {
-    const { y } = computeSkyPoint(
+    const getPoint = createSkyProjection(
       body,
       buildViewport(SOLLING, '2027-10-09'),
-      Date.parse(riseTime),
     );
+
+    const { y } = getPoint(Date.parse(riseTime));
 
     expect(Math.abs(y - HORIZON_Y)).toBeLessThan(2);
   },
@@ -83,16 +85,36 @@ test('keeps the moon below the top edge at each latitude over 20 years', () => {
   );
 });
 
-test('keeps the points in an altitude range, their neighbours and both ends', () => {
-  const points = [-40, -30, -20, 0, 20, 30, 40].map(altitudeDeg => ({
-    x: 0,
-    y: 0,
-    altitudeDeg,
-  }));
+describe('listAltitudeStops for a scale from -15° to 10°', () => {
+  function listStopXValues(altitudesDeg: number[]): number[] {
+    const points = altitudesDeg.map((altitudeDeg, index) => ({
+      x: 10 * index,
+      altitudeDeg,
+    }));
+    return listAltitudeStops(points, [-15, 10]).map(({ x }) => x);
+  }
 
-  const filteredPoints = filterPointsByAltitude(points, { min: -15, max: 11 });
+  test('returns only the ends of a path outside the scale', () => {
+    expect(listStopXValues([-40, -20, -40])).toEqual([0, 20]);
+  });
 
-  expect(filteredPoints.map(point => point.altitudeDeg)).toEqual([
-    -40, -20, 0, 20, 40,
-  ]);
+  test('keeps a point inside the scale', () => {
+    expect(listStopXValues([-10, -3, -10])).toEqual([0, 10, 20]);
+  });
+
+  test('interpolates the crossings of a descending path in ascending order of x', () => {
+    expect(listStopXValues([20, -30])).toEqual([0, 2, 7, 10]);
+  });
 });
+
+test.each([
+  { hour: 19.8, expectedResult: false },
+  { hour: 20, expectedResult: true },
+])(
+  'with nautical dusk at 19:54, isSkyDarkAt hour $hour is $expectedResult',
+  ({ hour, expectedResult }) => {
+    const points = sampleSkyPoints('sun', buildViewport(SOLLING, '2027-10-09'));
+
+    expect(isSkyDarkAt(points, (WIDTH * hour) / 24)).toBe(expectedResult);
+  },
+);
