@@ -7,15 +7,16 @@ import BackToTodayButton from '../components/today/BackToTodayButton';
 import HeroSkeleton from '../components/today/HeroSkeleton';
 import MissingScoreHero from '../components/today/MissingScoreHero';
 import SkyLayout from '../components/today/SkyLayout';
-import SpeciesList from '../components/today/SpeciesList';
 import WindowCardsSkeleton from '../components/today/WindowCardsSkeleton';
 import { getSkyState } from '../domain/astro/sky';
 import { formatRelativeDate } from '../domain/format/formatDate';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
-import { useForecastStatus } from '../hooks/useForecastStatus';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { useVisibleDay } from '../hooks/useVisibleDay';
-import { useAppNavigation } from '../navigation/useAppNavigation';
+import {
+  selectForecastError,
+  selectIsForecastLoading,
+} from '../store/selectors/forecasts';
 import { selectDayForecast } from '../store/selectors/scores';
 import { updateSelection } from '../store/slices/selection';
 import ScoreFooter from './connected/ScoreFooter';
@@ -24,18 +25,25 @@ import TabHeader from './connected/TabHeader';
 import TodayHero from './connected/TodayHero';
 import TodayMissingWeather from './connected/TodayMissingWeather';
 import TodayPrompts from './connected/TodayPrompts';
+import TodaySpecies from './connected/TodaySpecies';
 import TodayWind from './connected/TodayWind';
 import TodayWindows from './connected/TodayWindows';
 
 export default function TodayScreen(): JSX.Element {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
   const { location, date, today } = useVisibleDay();
-  const { isLoading, error } = useForecastStatus(location);
   const dayForecast = useAppSelector(state =>
     selectDayForecast(state, location, date),
   );
+  // False during a retry, which keeps the error and the light times on screen.
+  const isFirstLoad = useAppSelector(
+    state =>
+      !dayForecast &&
+      selectIsForecastLoading(state, location) &&
+      !selectForecastError(state, location),
+  );
+  const isWeatherMissing = !dayForecast && !isFirstLoad;
   const skyState = useAppSelector(state =>
     getSkyState(location, state.clock.now),
   );
@@ -46,10 +54,6 @@ export default function TodayScreen(): JSX.Element {
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [location.id, date]);
-
-  // A retry keeps the error and the light times on screen.
-  const isFirstLoad = !dayForecast && isLoading && !error;
-  const isWeatherMissing = !dayForecast && !isFirstLoad;
 
   return (
     <SkyLayout
@@ -81,12 +85,11 @@ export default function TodayScreen(): JSX.Element {
         </>
       )}
       <TodayPrompts />
-      <SpeciesList
+      <TodaySpecies
         date={date}
         lat={location.lat}
         scores={dayForecast?.scores}
         isLoading={isFirstLoad}
-        onSelect={scoreId => navigation.navigate('Detail', { scoreId })}
       />
       <DeferredContent>
         {dayForecast && (

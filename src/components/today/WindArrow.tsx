@@ -1,25 +1,24 @@
 import type { JSX } from 'react';
-import Svg, { Path } from 'react-native-svg';
-import { colors } from '../../theme/colors';
+import { getDownwindDeg } from '../../domain/today/sitWeather';
+import Icon from '../common/Icon';
+
+const SIZE = 14;
 
 interface WindArrowProps {
   windDirDeg: number | null;
 }
 
-/** Points downwind. It draws nothing without a direction. */
-export default function WindArrow({
-  windDirDeg,
-}: WindArrowProps): JSX.Element | null {
+/** Points downwind. Without a direction, a wind symbol identifies the speed beside it. */
+export default function WindArrow({ windDirDeg }: WindArrowProps): JSX.Element {
   if (windDirDeg === null) {
-    return null;
+    return <Icon name="weather-windy" size={SIZE} color="info" />;
   }
   return (
-    <Svg width={14} height={14} viewBox="-7 -7 14 14">
-      <Path
-        d="M0 6.5L4.4 -5.2L0 -2.8L-4.4 -5.2Z"
-        fill={colors.info}
-        transform={`rotate(${windDirDeg})`}
-      />
-    </Svg>
+    <Icon
+      name="navigation"
+      size={SIZE}
+      color="info"
+      style={{ transform: [{ rotate: `${getDownwindDeg(windDirDeg)}deg` }] }}
+    />
   );
 }

@@ -17,6 +17,7 @@ import { RADIANS_PER_DEGREE } from '../../utils/math';
 
 const SIZE = 112;
 const SCENT_RADIUS = 40;
+const POSSIBLE_SCENT_OPACITY = 0.45;
 
 // The origin is the hunter. Both paths show a north wind and are rotated by the wind direction.
 const WIND_ARROW_PATH = 'M0 -37V-10M-6 -17L0 -10L6 -17';
@@ -84,15 +85,19 @@ export default function WindCompass({
             {t(`format.compassPoint.${point}`)}
           </Text>
         ))}
-        <G fill={scentFill} opacity={0.45}>
-          {isSwirling && <Circle r={SCENT_RADIUS} />}
-          {turn && !isSwirling && (
-            <>
-              <Path d={SCENT_CONE_PATH} transform={`rotate(${turn.fromDeg})`} />
-              <Path d={SCENT_CONE_PATH} transform={`rotate(${turn.toDeg})`} />
-            </>
-          )}
-        </G>
+        {isSwirling && (
+          <Circle
+            r={SCENT_RADIUS}
+            fill={scentFill}
+            opacity={POSSIBLE_SCENT_OPACITY}
+          />
+        )}
+        {turn && !isSwirling && (
+          <G fill={scentFill} opacity={POSSIBLE_SCENT_OPACITY}>
+            <Path d={SCENT_CONE_PATH} transform={`rotate(${turn.fromDeg})`} />
+            <Path d={SCENT_CONE_PATH} transform={`rotate(${turn.toDeg})`} />
+          </G>
+        )}
         {windDirDeg !== null && (
           <G transform={`rotate(${windDirDeg})`}>
             <Path d={SCENT_CONE_PATH} fill={scentFill} />

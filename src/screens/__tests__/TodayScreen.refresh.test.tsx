@@ -130,6 +130,13 @@ describe('refresh', () => {
     expect(device.getState().weatherRequestCount).toBe(1);
   });
 
+  test('a failed request does not render the species rows again', async () => {
+    await renderApp({ forecasts: [STALE_CACHE], weatherMode: 'offline' });
+    const expectedProps = screen.getByLabelText(/^Red deer/).props;
+    await pullToRefresh();
+    expect(screen.getByLabelText(/^Red deer/).props).toBe(expectedProps);
+  });
+
   test('a return to the foreground replaces a stale cache', async () => {
     const device = await renderApp({
       forecasts: [STALE_CACHE],

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import codePoints from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
+import { screen, within } from '@testing-library/react-native';
 import type { FakeDevice } from '../../../dev/fakes/createFakeDevice';
 import { SAMPLE_NOW, type DeviceSetup } from '../../../dev/sampleData';
 import { buildForecast } from '../../../test/builders';
@@ -36,6 +37,15 @@ describe('window cards', () => {
     expect(getWindowCard('Evening sit')).toHaveTextContent(
       /18:50–19:50.*6 km\/h W · 10°/,
     );
+  });
+
+  test('rotate the arrow of a west wind to the east', async () => {
+    await renderWithWeather();
+    const arrow = within(getWindowCard('Evening sit')).getByText(
+      String.fromCodePoint(codePoints.navigation),
+      { includeHiddenElements: true },
+    );
+    expect(arrow).toHaveStyle({ transform: [{ rotate: '90deg' }] });
   });
 
   test('mark a past window as over', async () => {
