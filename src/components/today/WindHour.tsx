@@ -2,8 +2,8 @@ import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { computeSunAltitude } from '../../domain/astro/sky';
-import { formatNumber } from '../../domain/format/formatNumber';
 import { formatClockTime } from '../../domain/format/formatTime';
+import { formatShortTemperature } from '../../domain/format/formatWeather';
 import {
   formatSpeedAndDirection,
   formatSpeedValue,
@@ -35,7 +35,7 @@ export default function WindHour({
 }: WindHourProps): JSX.Element {
   const { t } = useTranslation();
   const time = formatClockTime(location.timeZone, hour.time);
-  const temperature = `${formatNumber(t, hour.tempC)}°`;
+  const temperature = formatShortTemperature(t, hour.tempC);
   const condition = getWeatherCondition(hour);
   const labelParts = [
     time,

@@ -45,7 +45,6 @@ export default function WindowCard({
           variant="overline"
           color="textCaption"
           numberOfLines={1}
-          adjustsFontSizeToFit
           style={styles.title}
         >
           {t(`sit.title.${kind}`)}

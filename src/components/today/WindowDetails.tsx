@@ -1,14 +1,15 @@
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatNumber } from '../../domain/format/formatNumber';
 import { formatTimeRange } from '../../domain/format/formatTime';
+import { formatShortTemperature } from '../../domain/format/formatWeather';
 import { formatSpeedAndDirection } from '../../domain/format/formatWindValues';
 import type { SitWeather } from '../../domain/today/sitWeather';
 import { describeWindowTiming } from '../../domain/today/windowTiming';
 import type { SitWindow } from '../../types/score';
 import type { WindUnit } from '../../types/settings';
 import AppText from '../common/AppText';
+import { useIsCompactLayout } from '../common/useIsCompactLayout';
 import WindowNotes from '../common/WindowNotes';
 import WindArrow from './WindArrow';
 
@@ -21,6 +22,7 @@ interface WindowDetailsProps {
   windUnit: WindUnit;
 }
 
+/** In a compact layout the card has the full width, so the timing shares the weather's line. */
 export default function WindowDetails({
   window,
   weather,
@@ -30,42 +32,47 @@ export default function WindowDetails({
   windUnit,
 }: WindowDetailsProps): JSX.Element {
   const { t } = useTranslation();
-  const timing = describeWindowTiming(t, window, now);
+  const isCompact = useIsCompactLayout();
+  const timingText = describeWindowTiming(t, window, now);
   const isOver = window.end <= now;
+  const timing = timingText !== null && (
+    <AppText
+      variant={isHighlighted ? 'label' : 'secondary'}
+      color={isHighlighted ? 'accent' : 'textCaption'}
+    >
+      {timingText}
+    </AppText>
+  );
   return (
     <>
       <AppText
         variant="number"
         color={isOver ? 'textCaption' : 'text'}
-        numberOfLines={1}
-        adjustsFontSizeToFit
+        style={styles.timeRange}
       >
         {formatTimeRange(timeZone, window)}
       </AppText>
-      <View style={styles.weather}>
+      <View style={[styles.weather, isCompact && styles.wrapping]}>
         <WindArrow windDirDeg={weather.windDirDeg} />
         <AppText
           variant="secondary"
           color={isOver ? 'textCaption' : 'textSubtle'}
           style={styles.weatherText}
         >
-          {`${formatSpeedAndDirection(t, weather, windUnit)} · ${formatNumber(t, weather.tempC)}°`}
+          {`${formatSpeedAndDirection(t, weather, windUnit)} · ${formatShortTemperature(t, weather.tempC)}`}
         </AppText>
+        {isCompact && timing}
       </View>
-      {timing !== null && (
-        <AppText
-          variant={isHighlighted ? 'label' : 'secondary'}
-          color={isHighlighted ? 'accent' : 'textCaption'}
-        >
-          {timing}
-        </AppText>
-      )}
+      {!isCompact && timing}
       <WindowNotes window={window} timeZone={timeZone} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  weather: { flexDirection: 'row', alignItems: 'center', gap: 5 },
-  weatherText: { flex: 1 },
+  // At a screen width of 360 the text fills the card, so it may extend into the padding instead of wrapping.
+  timeRange: { marginRight: -8 },
+  weather: { flexDirection: 'row', alignItems: 'center', columnGap: 5 },
+  wrapping: { flexWrap: 'wrap', rowGap: 3 },
+  weatherText: { flexGrow: 1, flexShrink: 1 },
 });

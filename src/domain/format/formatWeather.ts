@@ -8,6 +8,11 @@ export function formatTemperature(t: Translate, tempC: number): string {
   return t('detail.temperature.value', { value: formatNumber(t, tempC) });
 }
 
+/** Returns "7°". */
+export function formatShortTemperature(t: Translate, tempC: number): string {
+  return `${formatNumber(t, tempC)}°`;
+}
+
 /** Returns "1.4 mm/h" or "Dry". */
 export function formatPrecipitation(t: Translate, precipMm: number): string {
   return precipMm > 0
