@@ -5,6 +5,7 @@ import { SETTING_RANGES } from '../../data/defaults';
 import type { Translate } from '../../types/translate';
 import AppText from '../common/AppText';
 import SegmentedControl from '../common/SegmentedControl';
+import { useIsCompactLayout } from '../common/useIsCompactLayout';
 
 const LONGEST_LEAD_DAYS = SETTING_RANGES.leadDays.max;
 const LEAD_DAY_OPTIONS = [...Array(LONGEST_LEAD_DAYS + 1).keys()];
@@ -49,6 +50,7 @@ export default function LeadTimeControl({
   onLockedPress,
 }: LeadTimeControlProps): JSX.Element {
   const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
   const isLocked = (value: number): boolean => value > maxLeadDays;
   const segments = LEAD_DAY_OPTIONS.map(value => {
     const label = formatLeadTime(t, value);
@@ -64,6 +66,7 @@ export default function LeadTimeControl({
         label={t('alerts.leadTime.title')}
         segments={segments}
         selectedValue={leadDays}
+        hasEqualWidths={!isCompact}
         onChange={value =>
           isLocked(value) ? onLockedPress(value) : onChange(value)
         }

@@ -19,11 +19,13 @@ export default function ThresholdStepper({
   onChange,
 }: ThresholdStepperProps): JSX.Element {
   const { t } = useTranslation();
+  const scoreLabel = formatScoreLabel(t, threshold);
   return (
     <View style={styles.container}>
       <Stepper
         variant="amount"
         value={threshold}
+        valueText={scoreLabel}
         range={SETTING_RANGES.notifyThreshold}
         onChange={onChange}
         decrementLabel={t('alerts.threshold.decrement')}
@@ -32,7 +34,7 @@ export default function ThresholdStepper({
         <AppText
           variant="title"
           color={getScoreColorName(threshold)}
-          aria-label={formatScoreLabel(t, threshold)}
+          aria-label={scoreLabel}
         >
           {threshold}
         </AppText>

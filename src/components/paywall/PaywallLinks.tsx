@@ -61,7 +61,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-around',
     columnGap: 8,
-    marginHorizontal: -12,
   },
   link: {
     minWidth: sizes.touchTarget,
