@@ -30,14 +30,14 @@ export default function PaywallScreen({
   const visibleFailure = failure ?? (isStoreUnavailable ? 'unavailable' : null);
   const isBusy = activeRequest !== null;
 
-  function retryStore(): void {
+  function retryPlanRequest(): void {
     clearFailure();
     reloadPlans();
   }
 
   return (
     <PaywallLayout
-      keepsEndVisible={failure !== null}
+      shouldScrollToEnd={failure !== null}
       onClose={() => navigation.goBack()}
     >
       <BenefitList />
@@ -51,7 +51,11 @@ export default function PaywallScreen({
       )}
       {visibleFailure && <BillingNotice failure={visibleFailure} />}
       {isStoreUnavailable ? (
-        <Button label={t('common.retry')} icon="refresh" onPress={retryStore} />
+        <Button
+          label={t('common.retry')}
+          icon="refresh"
+          onPress={retryPlanRequest}
+        />
       ) : (
         <BuyButton
           plan={selectedPlan}

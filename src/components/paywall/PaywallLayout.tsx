@@ -9,14 +9,14 @@ import PaywallHero from './PaywallHero';
 
 interface PaywallLayoutProps {
   /** Scrolls to the end when the content grows, which shows a new message on a small phone. */
-  keepsEndVisible: boolean;
+  shouldScrollToEnd: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** Scrolls the hero and `children` below the status bar. The close button stays in place. */
 export default function PaywallLayout({
-  keepsEndVisible,
+  shouldScrollToEnd,
   onClose,
   children,
 }: PaywallLayoutProps): JSX.Element {
@@ -25,7 +25,7 @@ export default function PaywallLayout({
   const scrollRef = useRef<ScrollView>(null);
 
   function handleContentSizeChange(): void {
-    if (keepsEndVisible) {
+    if (shouldScrollToEnd) {
       scrollRef.current?.scrollToEnd({ animated: false });
     }
   }

@@ -8,6 +8,8 @@ import { interpolateClamped } from '../../utils/math';
 const HEIGHT = 28;
 /** A line of length 0 has no caps on some platforms. */
 const MIN_LINE_LENGTH = 0.1;
+const MIN_OPAQUE_SCORE = 83;
+const MIN_MEDIUM_OPACITY_SCORE = 76;
 
 interface DayBarsProps {
   hours: readonly ScoreHour[];
@@ -21,10 +23,10 @@ interface BarPath {
 }
 
 function getBarOpacity(score: number): number {
-  if (score >= 83) {
+  if (score >= MIN_OPAQUE_SCORE) {
     return 1;
   }
-  return score >= 76 ? 0.75 : 0.5;
+  return score >= MIN_MEDIUM_OPACITY_SCORE ? 0.75 : 0.5;
 }
 
 /** Each SVG element is a native view, so the bars of one colour and opacity share a path. */

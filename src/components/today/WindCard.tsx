@@ -39,8 +39,8 @@ export default memo(function WindCard({
   const { t } = useTranslation();
   const weather = summarizeSitWeather(allHours, window);
   const windowHours = getWeatherHoursInRange(allHours, window);
-  const gusts = describeGusts(t, weather, windUnit);
-  const windChange = describeWindChange(t, weather);
+  const gustsText = describeGusts(t, weather, windUnit);
+  const windChangeText = describeWindChange(t, weather);
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
@@ -52,17 +52,17 @@ export default memo(function WindCard({
           <AppText variant="secondary" color="textSubtle">
             {describeScentDrift(t, weather)}
           </AppText>
-          {gusts !== null && (
+          {gustsText !== null && (
             <AppText variant="secondary" color="textSubtle">
-              {gusts}
+              {gustsText}
             </AppText>
           )}
         </View>
       </View>
-      {windChange !== null && (
+      {windChangeText !== null && (
         <IconText
           icon="autorenew"
-          text={windChange}
+          text={windChangeText}
           variant="secondary"
           color="scoreFair"
         />

@@ -1,11 +1,7 @@
 import type { TimeRange } from '../../types/time';
 import type { Translate } from '../../types/translate';
 import { formatIsoDateTime, MS_PER_MINUTE } from '../../utils/calendar';
-import {
-  convertToWallClock,
-  getLocalDate,
-  getUtcOffsetMinutes,
-} from '../../utils/timeZone';
+import { convertToWallClock, getLocalDate } from '../../utils/timeZone';
 import { formatDate } from './formatDate';
 
 /** Returns HH:MM in `timeZone`, rounded to the nearest minute as almanacs do. */
@@ -45,18 +41,4 @@ export function formatFetchTime(
   return date === today
     ? time
     : `${formatDate(t, date, 'shortWeekday')} ${time}`;
-}
-
-/** Returns "Helsinki time", or "UTC−1" for a nautical zone, whose name has no city. */
-export function formatTimeZone(
-  t: Translate,
-  timeZone: string,
-  now: number,
-): string {
-  if (timeZone.startsWith('Etc/')) {
-    const offsetHours = getUtcOffsetMinutes(timeZone, now) / 60;
-    return `UTC${offsetHours < 0 ? '−' : '+'}${Math.abs(offsetHours)}`;
-  }
-  const city = timeZone.slice(timeZone.lastIndexOf('/') + 1);
-  return t('format.timeZone', { city: city.replaceAll('_', ' ') });
 }

@@ -20,7 +20,7 @@ export function describeScentDrift(
   });
 }
 
-/** Returns null for a steady wind. Swirling comes first, because a turn of such a weak wind says little. */
+/** Returns null for a steady wind. `isSwirling` has priority over `turn`, because a weak wind has no reliable direction. */
 export function describeWindChange(
   t: Translate,
   { isSwirling, turn }: SitWeather,

@@ -2,7 +2,7 @@ import type { Translate } from '../../types/translate';
 import { MS_PER_MINUTE } from '../../utils/calendar';
 import { formatDuration } from '../format/formatTime';
 
-/** Counts from the minute that the phone's clock shows to `time`, and never returns "0 min". */
+/** Formats the duration from `now`, rounded down to the minute, to `time`. The minimum is "1 min". */
 export function formatCountdown(
   t: Translate,
   now: number,

@@ -64,10 +64,12 @@ function findWidestTurn(directionsDeg: readonly number[]): WindTurn | null {
       angleDeg: computeTurnDeg(fromDeg, toDeg),
     })),
   );
-  const [widest] = turns.sort(
+  const [widestTurn] = turns.sort(
     (first, second) => second.angleDeg - first.angleDeg,
   );
-  return widest && widest.angleDeg > MAX_STEADY_TURN_DEG ? widest : null;
+  return widestTurn && widestTurn.angleDeg > MAX_STEADY_TURN_DEG
+    ? widestTurn
+    : null;
 }
 
 /** Summarizes the hours that overlap `window`, of which a scored window has at least one. */

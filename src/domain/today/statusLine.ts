@@ -76,7 +76,7 @@ function getTodayStatus(
   );
 }
 
-/** A hazard in either window comes first; otherwise the better window explains the date's score. */
+/** A hazard in either window has priority; otherwise the better window explains the date's score. */
 function getFutureStatus(dayForecast: DayForecast, now: number): StatusLine {
   const { general } = dayForecast.scores;
   const unsafeWindow = listRemainingWindows(general, now).find(

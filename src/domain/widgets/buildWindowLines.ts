@@ -3,7 +3,10 @@ import type { Translate } from '../../types/translate';
 import type { WidgetLine } from '../../types/widget';
 import { formatClockTime, formatTimeRange } from '../format/formatTime';
 import { isWindowSafe } from '../scoring/hazards';
-import { listSitWindows } from '../scoring/listSitWindows';
+import {
+  listRemainingWindows,
+  listSitWindows,
+} from '../scoring/listSitWindows';
 import { findRecommendedWindow } from '../scoring/recommendedWindow';
 
 export interface LineOptions {
@@ -57,11 +60,11 @@ export function buildWindowLines(
   options: LineOptions,
 ): WidgetLine[] {
   const { t, timeZone, time } = options;
-  const windows = listSitWindows(dayScore);
-  const remainingWindows = windows.filter(({ end }) => end > time);
+  const remainingWindows = listRemainingWindows(dayScore, time);
   const window = findRecommendedWindow(dayScore, time) ?? remainingWindows[0];
   if (!window) {
-    const key = windows.length > 0 ? 'widgets.windowsEnded' : 'sit.noWindow';
+    const hasWindows = listSitWindows(dayScore).length > 0;
+    const key = hasWindows ? 'widgets.windowsEnded' : 'sit.noWindow';
     return [{ icon: null, text: t(key) }];
   }
   return [

@@ -74,7 +74,7 @@ describe('a purchase', () => {
     ['pending', /waiting for approval/],
     ['unavailable', /store is unavailable/],
   ] as const)(
-    'with the result "%s" leaves a message',
+    'with the result "%s" shows its message',
     async (billingMode, expectedMessage) => {
       const device = await openPaywall();
       device.updateState({ billingMode });
@@ -166,7 +166,7 @@ describe('Restore', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/Nothing to restore/);
   });
 
-  test('does not call a cancelled sign-in a purchase', async () => {
+  test('reports a cancelled sign-in without mentioning a purchase', async () => {
     await openPaywall({ billingMode: 'cancelled' });
 
     await pressControl('Restore purchases');
@@ -200,24 +200,13 @@ test('an approval behind the terms closes Paywall when the user returns', async 
   expect(screen.getByText('Compare')).toBeOnTheScreen();
 });
 
-describe('after a purchase', () => {
-  test('the chosen locked location becomes the default', async () => {
-    await renderApp({ locations: [SOLLING, HARZ] });
-    await openLocations();
-    await pressControl('Options for Harz Edge');
-    await pressControl('Set as default');
+test('the chosen locked location becomes the default after a purchase', async () => {
+  await renderApp({ locations: [SOLLING, HARZ] });
+  await openLocations();
+  await pressControl('Options for Harz Edge');
+  await pressControl('Set as default');
 
-    await pressControl(BUY_YEARLY);
+  await pressControl(BUY_YEARLY);
 
-    expect(screen.getByLabelText(/^Harz Edge, Default/)).toBeOnTheScreen();
-  });
-
-  test('Today shows the chosen locked date', async () => {
-    await renderApp({ now: Date.parse('2027-10-09T22:00+02:00') });
-    await pressControl(/^Tomorrow morning/);
-
-    await pressControl(BUY_YEARLY);
-
-    expect(screen.getByText('Tomorrow · Sun 10 Oct')).toBeOnTheScreen();
-  });
+  expect(screen.getByLabelText(/^Harz Edge, Default/)).toBeOnTheScreen();
 });

@@ -35,19 +35,22 @@ describe('scores', () => {
       screen.getByText('They do not mean that the season is open.'),
     ).toBeOnTheScreen();
   });
+});
 
-  test.each([
-    ['2027-06-21T12:00Z', /^Polar day/],
-    ['2027-12-15T12:00Z', /^Polar night/],
-  ])(
-    'Tromsø at %s has scores, and %s instead of windows',
-    async (now, expectedText) => {
-      await renderApp({ locations: [TROMSO], now: Date.parse(now) });
-      expect(countScores()).toBe(SCORE_COUNT);
-      expect(screen.getByText(expectedText)).toBeOnTheScreen();
-      expect(screen.queryByText('Morning sit')).toBeNull();
-    },
-  );
+describe.each([
+  ['2027-06-21T12:00Z', /^Polar day/],
+  ['2027-12-15T12:00Z', /^Polar night/],
+])('Tromsø at %s', (now, expectedNotice) => {
+  beforeEach(() => renderApp({ locations: [TROMSO], now: Date.parse(now) }));
+
+  test('has all scores', () => {
+    expect(countScores()).toBe(SCORE_COUNT);
+  });
+
+  test('has a notice instead of windows', () => {
+    expect(screen.getByText(expectedNotice)).toBeOnTheScreen();
+    expect(screen.queryByText('Morning sit')).toBeNull();
+  });
 });
 
 describe('date and zone', () => {
@@ -67,7 +70,12 @@ describe('date and zone', () => {
     const device = await renderApp({ now: NIGHT, timeZone: 'Europe/London' });
     await performAction(() => device.updateState({ now: MIDNIGHT }));
     expect(screen.getByText(/^Today · Sun 10 Oct/)).toBeOnTheScreen();
-    expect(screen.queryByText('Over')).toBeNull();
+  });
+
+  test('the windows of the next date replace the past ones at midnight', async () => {
+    const device = await renderApp({ now: NIGHT });
+    await performAction(() => device.updateState({ now: MIDNIGHT }));
+    expect(screen.getAllByText(/^Starts in/)).toHaveLength(2);
   });
 });
 

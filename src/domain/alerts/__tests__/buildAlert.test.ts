@@ -45,7 +45,7 @@ test('names the weekday, score, location and window', () => {
   });
 });
 
-test('carries the location and the date that a press opens', () => {
+test('includes the location and the date that a press opens', () => {
   expect(buildAlert(t, buildCandidate(), BERLIN)).toMatchObject({
     locationId: 'solling',
     date: '2027-10-13',
@@ -61,7 +61,7 @@ test('names the species of a species score', () => {
   );
 });
 
-test('does not call a score below 70 good', () => {
+test('uses the band "fair" for a score below 70', () => {
   const candidate = buildCandidate({ dayScore: { score: 69 } });
 
   expect(buildAlert(t, candidate, BERLIN).title).toBe(

@@ -7,7 +7,7 @@ const SATURDAY = '2027-10-09';
 describe('duplicates, without the repeat limit', () => {
   const settings = { limitRepeatAlerts: false };
 
-  test('rejects a date that was announced ahead', () => {
+  test('rejects a date whose alert was sent on an earlier date', () => {
     const sentAlerts = [
       buildSentAlert(SATURDAY, { sentAt: '2027-10-07T06:00:00.000Z' }),
     ];

@@ -4,7 +4,6 @@ import {
   formatClockTime,
   formatDuration,
   formatFetchTime,
-  formatTimeZone,
 } from '../formatTime';
 
 test.each([
@@ -28,15 +27,6 @@ test.each([
   ['2027-10-08T21:59:45.000Z', 'Fri 23:59'],
 ])('on 9 October, a fetch at %s is "%s"', (fetchedAt, expectedText) => {
   expect(formatFetchTime(t, 'Europe/Berlin', fetchedAt, '2027-10-09')).toBe(
-    expectedText,
-  );
-});
-
-test.each([
-  ['America/New_York', 'New York time'],
-  ['Etc/GMT+1', 'UTC−1'],
-])('the zone %s is "%s"', (timeZone, expectedText) => {
-  expect(formatTimeZone(t, timeZone, Date.parse('2027-10-09'))).toBe(
     expectedText,
   );
 });

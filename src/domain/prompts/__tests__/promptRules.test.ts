@@ -17,7 +17,7 @@ function buildSettings(overrides: Partial<Settings> = {}): Settings {
 }
 
 describe('chooseAllowedPrompt', () => {
-  test('reserves the third open for the hint', () => {
+  test('returns "hint" for the third open', () => {
     expect(chooseAllowedPrompt(buildSettings())).toBe('hint');
   });
 
@@ -26,13 +26,13 @@ describe('chooseAllowedPrompt', () => {
     ['the fourth open', { appOpens: 4 }],
     ['a third open with alerts on', { notifyEnabled: true }],
     ['a third open with the hint dismissed', { hintDismissed: true }],
-  ])('leaves %s to the rating', (_description, overrides) => {
+  ])('returns "rating" for %s', (_description, overrides) => {
     expect(chooseAllowedPrompt(buildSettings(overrides))).toBe('rating');
   });
 });
 
 describe('isHintVisible', () => {
-  test('is true during the open of the hint', () => {
+  test('is true when allowedPrompt is "hint"', () => {
     expect(isHintVisible(buildSettings(), 'hint')).toBe(true);
   });
 
@@ -68,7 +68,7 @@ describe('isRatingDue', () => {
     ['after a request', { settings: buildSettings({ ratingAsked: true }) }],
     ['with a score of 69', { todayScore: 69 }],
     ['without the score of today', { todayScore: null }],
-    ['during the open of the hint', { allowedPrompt: 'hint' }],
+    ['when allowedPrompt is "hint"', { allowedPrompt: 'hint' }],
     ['before the current open is counted', { allowedPrompt: null }],
     ['in the background', { isInForeground: false }],
   ])('is false %s', (_description, overrides) => {
