@@ -1,4 +1,5 @@
 import type { Texts } from '../en';
+import { sunMoon } from './sunMoon';
 
 export const about: Texts['about'] = {
   score: {
@@ -21,8 +22,7 @@ export const about: Texts['about'] = {
       temperature:
         'Ist es kühler als zur Jahreszeit üblich, gibt es Punkte. Ist es wärmer, gibt es Abzug.',
       moon: 'Bei nachtaktivem Wild bringt heller Mond Punkte, eine dunkle Nacht kostet Punkte. Im allgemeinen Wert zählt der Mond zur Hälfte.',
-      solunar:
-        'Einige Punkte in der Hauptzeit, weniger in der Nebenzeit. Wissenschaftlich nicht belegt.',
+      solunar: `Einige Punkte in der Hauptzeit, weniger in der Nebenzeit. ${sunMoon.solunar.disclaimer}`,
       season:
         'Phasen wie Brunft oder Winterruhe. Zählt nicht zum allgemeinen Wert.',
     },
@@ -81,7 +81,7 @@ export const about: Texts['about'] = {
     },
     solunar: {
       title: 'Solunar ist nicht belegt',
-      text: 'Die Solunarzeiten sind ein kleiner Faktor unter mehreren und kein wissenschaftlich belegter Hinweis auf Aktivität.',
+      text: sunMoon.solunar.disclaimer,
     },
     storage: {
       title: 'Auf deinem Handy',
@@ -177,5 +177,12 @@ export const about: Texts['about'] = {
       barlow: { title: 'Barlow', text: '© 2017 The Barlow Project Authors.' },
       icons: { title: 'Material Design Icons', text: 'Von Pictogrammers.' },
     },
+  },
+  licenses: {
+    title: 'Lizenzen',
+    headline: 'Mit freier Software',
+    summary:
+      'Highseat enthält diese Bibliotheken oder wird mit ihnen erstellt. Tippe auf eine, um ihre Lizenz im englischen Original zu lesen.',
+    loading: 'Lizenzen werden geladen',
   },
 };

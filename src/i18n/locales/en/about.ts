@@ -1,3 +1,5 @@
+import { sunMoon } from './sunMoon';
+
 export const about = {
   score: {
     title: 'How the score works',
@@ -19,8 +21,7 @@ export const about = {
       temperature:
         'Cooler than usual for the season adds points. Warmer costs them.',
       moon: 'For night-active species, a bright moon adds points and a dark night costs them. The moon counts half in the general score.',
-      solunar:
-        'A few points in a major period, fewer in a minor one. Not scientifically proven.',
+      solunar: `A few points in a major period, fewer in a minor one. ${sunMoon.solunar.disclaimer}`,
       season:
         'Phases such as the rut or winter rest. Not part of the general score.',
     },
@@ -79,7 +80,7 @@ export const about = {
     },
     solunar: {
       title: 'Solunar is unproven',
-      text: 'It is one small factor among several, and not a scientifically proven sign of activity.',
+      text: sunMoon.solunar.disclaimer,
     },
     storage: {
       title: 'On your phone',
@@ -175,5 +176,12 @@ export const about = {
       barlow: { title: 'Barlow', text: '© 2017 The Barlow Project Authors.' },
       icons: { title: 'Material Design Icons', text: 'By Pictogrammers.' },
     },
+  },
+  licenses: {
+    title: 'Licences',
+    headline: 'Built with open source',
+    summary:
+      'Highseat contains these libraries or is built with them. Tap one to read its licence.',
+    loading: 'Loading the licences',
   },
 };
