@@ -1,8 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { buildDeviceState } from '../../dev/sampleData';
+import { buildDeviceState, HARZ, SOLLING } from '../../dev/sampleData';
 import { readStoredSlice } from '../../test/createTestStore';
 import { pressControl, renderApp } from '../../test/renderApp';
+
+test('a truncated list of locations opens Today with its complete entry', async () => {
+  const text = JSON.stringify({ version: 1, data: [HARZ, SOLLING] });
+
+  await renderApp({ storageEntries: { locations: text.slice(0, -40) } });
+
+  expect(screen.getByText('Harz Edge')).toBeOnTheScreen();
+});
 
 describe('a failed read', () => {
   test('shows an error instead of onboarding', async () => {

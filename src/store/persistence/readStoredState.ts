@@ -4,6 +4,7 @@ import { ensureOneDefault } from '../../domain/locations/defaultLocation';
 import type { Location } from '../../types/location';
 import type { KeyValueStorage } from '../../types/services';
 import type { Settings } from '../../types/settings';
+import { parseEnvelope, recoverEnvelope, type Envelope } from './envelope';
 import {
   entitlementSchema,
   forecastSchema,
@@ -22,19 +23,6 @@ export interface StorageContent {
   state: StoredState;
   /** The stored text of each slice of user input that `state` does not represent in full. */
   backups: Partial<Record<StoredSliceName, string>>;
-}
-
-const envelopeSchema = z.object({ version: z.number(), data: z.unknown() });
-
-type Envelope = Partial<z.infer<typeof envelopeSchema>>;
-
-/** Returns an empty envelope for a missing key, malformed JSON or another shape. */
-function parseEnvelope(text: string | null | undefined): Envelope {
-  try {
-    return envelopeSchema.parse(JSON.parse(text ?? ''));
-  } catch {
-    return {};
-  }
 }
 
 function parseValidEntries<Entry>(
@@ -72,11 +60,12 @@ export async function readStoredState(
   storage: KeyValueStorage,
 ): Promise<StorageContent> {
   const texts = await storage.getMany([...STORED_SLICE_NAMES]);
-  const locations = parseEnvelope(texts.locations);
-  const settings = parseEnvelope(texts.settings);
+  const locations = await recoverEnvelope(texts.locations, 'list');
+  const settings = await recoverEnvelope(texts.settings, 'record');
+  const sentAlerts = await recoverEnvelope(texts.sentAlerts, 'list');
+  // These two need no recovery, because the next refresh requests them again.
   const forecasts = parseEnvelope(texts.forecasts);
   const entitlement = parseEnvelope(texts.entitlement);
-  const sentAlerts = parseEnvelope(texts.sentAlerts);
 
   const backups: StorageContent['backups'] = {};
   if (texts.locations && !isComplete(locations, locationListSchema)) {

@@ -45,7 +45,7 @@ test('missing keys give the defaults', async () => {
 
 describe.each(STORED_SLICE_NAMES)('the key %s', name => {
   test.each([
-    ['truncated', VERSION_1_ENTRIES[name].slice(0, 40)],
+    ['truncated in its first entry', VERSION_1_ENTRIES[name].slice(0, 30)],
     ['of the wrong shape', serializeData('text')],
   ])('%s resets only its own slice', async (_description, text) => {
     const { state } = await readEntries({ ...VERSION_1_ENTRIES, [name]: text });
