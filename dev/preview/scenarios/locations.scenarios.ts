@@ -93,6 +93,10 @@ export const scenarios: Scenarios = {
     setup: PREMIUM_SETUP,
     runSteps: context => enterQuery(context, '32U 540021 5735610'),
   },
+  'editor-unknown-word': {
+    setup: PREMIUM_SETUP,
+    runSteps: context => enterQuery(context, '52.2 N 3.1 zachód'),
+  },
   'editor-invalid-latitude': {
     async runSteps(context) {
       await openEditor(context);

@@ -1,4 +1,5 @@
 import type { Axis, CoordinateFailure } from './coordinateError';
+import { abbreviateDirections, listWords } from './directionWords';
 
 /** One value as written, before any range check. */
 export interface Angle {
@@ -33,10 +34,6 @@ const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/^ ?(?:coordinates|koordinaten|gps|position):?/, ''],
   [/\b(?:latitude|lat|breitengrad|breite)(?: ?[:=])?/g, 'lat'],
   [/\b(?:longitude|long?|lng|längengrad|länge)(?: ?[:=])?/g, 'lon'],
-  [/north|nord/g, 'n'],
-  [/south|süd/g, 's'],
-  [/east|ost|[öø]/g, 'e'],
-  [/west/g, 'w'],
 ];
 
 const NUMBER = String.raw`(\d+(?:[.,]\d+)?)`;
@@ -54,7 +51,7 @@ const ANGLE_PATTERN = new RegExp(
 export function normalizeNotation(text: string): string {
   return REPLACEMENTS.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    text.toLowerCase(),
+    abbreviateDirections(text.toLowerCase()),
   ).trim();
 }
 
@@ -84,6 +81,12 @@ export function parseAngle(normalizedText: string): Angle | null {
     minutes: parseDecimal(minutes),
     seconds: parseDecimal(seconds),
   };
+}
+
+/** Returns the first word that is neither a hemisphere letter nor the label of an axis. */
+export function findUnknownWord(normalizedText: string): string | undefined {
+  const markers = Object.keys(AXIS_BY_MARKER);
+  return listWords(normalizedText).find(word => !markers.includes(word));
 }
 
 export function getMarkedAxis(angle: Angle): Axis | undefined {

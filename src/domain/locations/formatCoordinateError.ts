@@ -15,7 +15,10 @@ export function formatCoordinateError(
       });
     case 'missingValue':
     case 'wrongAxis':
+    case 'ambiguousDirection':
       return t(`locations.error.${error.kind}`);
+    case 'unknownWord':
+      return t('locations.error.unknownWord', { word: error.word });
     case 'ambiguous':
       return t('locations.error.ambiguous', {
         example: t(`locations.example.${field}`),

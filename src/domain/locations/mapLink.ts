@@ -1,5 +1,9 @@
+import { abbreviateDirections } from './directionWords';
+
 const NUMBER = String.raw`(-?\d{1,3}(?:\.\d+)?)`;
 const PAIR = `${NUMBER},[ +]?${NUMBER}`;
+/** Reading `q=48.1,2.5+W` without its letter would mirror the longitude. `o` and `v` can mean west. */
+const WEST_SUFFIX = String.raw`(?:°|%c2%b0)?[ +]*[wov]\b`;
 
 /** In order of precedence: a link can hold both a marker and the centre of the view. */
 const LINK_PATTERNS = [
@@ -13,7 +17,7 @@ const LINK_PATTERNS = [
   String.raw`#map=\d{1,2}/${NUMBER}/${NUMBER}`,
   // In `geo:0,0?q=Kassel`, the pair is a placeholder.
   String.raw`geo: ?(?![0.]+,[0.]+\?.*q=)${PAIR}(?!,\d+,)`,
-].map(pattern => new RegExp(String.raw`${pattern}(?!\.?\d|\+?w\b)`));
+].map(pattern => new RegExp(String.raw`${pattern}(?!\.?\d|${WEST_SUFFIX})`));
 
 /** Yandex writes the longitude first, and the centre of a route is not its destination. */
 const UNSUPPORTED_LINK_PATTERN = /\byandex\.|\/maps\/dir\/[^?]/;
@@ -24,9 +28,9 @@ export function containsLink(text: string): boolean {
 
 /** Returns the position in a map URL or a geo URI as `lat lon`, or null if it holds none. */
 export function extractLinkPair(link: string): string | null {
-  const decodedLink = link
-    .toLowerCase()
-    .replace(/%[2-7][0-9a-f]/g, decodeURIComponent);
+  const decodedLink = abbreviateDirections(
+    link.toLowerCase().replace(/%[2-7][0-9a-f]/g, decodeURIComponent),
+  );
   if (UNSUPPORTED_LINK_PATTERN.test(decodedLink)) {
     return null;
   }

@@ -1,12 +1,14 @@
 import type { Coordinates } from '../../types/location';
 import {
   convertAngle,
+  findUnknownWord,
   getMarkedAxis,
   normalizeNotation,
   parseAngle,
   type Angle,
 } from './angleNotation';
 import type { Axis, CoordinateFailure } from './coordinateError';
+import { hasAmbiguousDirection } from './directionWords';
 import { containsLink, extractLinkPair } from './mapLink';
 
 type AnglePair = readonly [Angle, Angle];
@@ -14,6 +16,8 @@ type AnglePair = readonly [Angle, Angle];
 const MAX_TEXT_LENGTH = 2000;
 /** Bounds the quadratic cost of trying each split. The longest notation has about 60 characters. */
 const MAX_NOTATION_LENGTH = 100;
+/** The start of a UTM or MGRS reference, such as `32u 540021` or `32unc 40021`. */
+const GRID_ZONE_PATTERN = /\d ?[a-z][a-z ]{0,4}\d{4}/;
 const UNSUPPORTED: CoordinateFailure = { error: { kind: 'unsupported' } };
 
 /** Parses a pair in decimal degrees, minutes or seconds, a geo URI or a map URL. */
@@ -26,6 +30,9 @@ export function parseCoordinates(
   const pairText = containsLink(text) ? extractLinkPair(text) : text;
   if (pairText === null) {
     return UNSUPPORTED;
+  }
+  if (hasAmbiguousDirection(pairText)) {
+    return { error: { kind: 'ambiguousDirection' } };
   }
   const notation = normalizeNotation(pairText);
   return validateLength(notation) ?? parsePair(notation);
@@ -42,7 +49,7 @@ export function parseCoordinateField(
     return lengthFailure;
   }
   const angle = parseAngle(notation);
-  return angle ? convertAngle(angle, axis) : UNSUPPORTED;
+  return angle ? convertAngle(angle, axis) : diagnoseNotation(notation);
 }
 
 /** Distinguishes an attempt at coordinates, valid or not, from a town name or a postcode. */
@@ -61,12 +68,23 @@ function validateLength(notation: string): CoordinateFailure | null {
   return notation.length > MAX_NOTATION_LENGTH ? UNSUPPORTED : null;
 }
 
+/** Returns the reason why `notation` has no reading. */
+function diagnoseNotation(notation: string): CoordinateFailure {
+  const word = findUnknownWord(notation);
+  return word === undefined || GRID_ZONE_PATTERN.test(notation)
+    ? UNSUPPORTED
+    : { error: { kind: 'unknownWord', word } };
+}
+
 function parsePair(notation: string): Coordinates | CoordinateFailure {
   if (parseAngle(notation.replace(/[,;]$/, ''))) {
     return { error: { kind: 'missingValue' } };
   }
   const [pair, ...otherPairs] = findAnglePairs(separateAngles(notation));
-  if (!pair || isGridReference(pair)) {
+  if (!pair) {
+    return diagnoseNotation(notation);
+  }
+  if (isGridReference(pair)) {
     return UNSUPPORTED;
   }
   return otherPairs.length > 0

@@ -57,6 +57,12 @@ describe('choosing a position', () => {
     ]);
   });
 
+  test('names a direction word that it cannot read', async () => {
+    await openEditor();
+    await typeText(SEARCH_LABEL, '52.2 N 3.1 zachód');
+    expect(screen.getByText(/^“zachód” cannot be read/)).toBeOnTheScreen();
+  });
+
   test('moves the pin to typed coordinates', async () => {
     await openEditor();
     await typeText('Latitude', '51,77');

@@ -46,6 +46,7 @@ describe('parseCoordinates', () => {
     'geo:0,0?q=51.77,9.58(High seat)',
     'https://www.google.com/maps/@51.77,9.58,15z',
     'https://maps.google.com/?q=51.77,9.58',
+    'https://maps.google.com/?q=51.77,9.58 Westhang',
     'https://www.google.com/maps/search/?api=1&query=51.77%2C9.58',
     'https://www.google.com/maps/place/X/@51.7,9.5,12z/data=!3d51.77!4d9.58',
     'https://www.google.com/maps/place/X/data=!3d51.31!4d9.47!3m5!3d51.77!4d9.58',
@@ -66,6 +67,16 @@ describe('parseCoordinates', () => {
     ['33.9S 18.4W', -33.9, -18.4],
     [`51°30' -0°30'`, 51.5, -0.5],
     ['-90, 180', -90, 180],
+    ['48° 06′ nord, 1° 30′ ouest', 48.1, -1.5],
+    ['48,1 Nord 7,5 Est', 48.1, 7.5],
+    ['40.4 Norte, 3.7 Oeste', 40.4, -3.7],
+    ['34.6 Sur 58.4 Oeste', -34.6, -58.4],
+    ['41.4 N 2.2 Este', 41.4, 2.2],
+    ['Sud 33.4 Ovest 70.6', -33.4, -70.6],
+    ['52.1 Noord 5.9 Oost', 52.1, 5.9],
+    ['57.4 Norr 15.1 Öst', 57.4, 15.1],
+    ['62 Nord 6.8 Vest', 62, -6.8],
+    ['48.1 N -1.5 O', 48.1, -1.5],
   ])('reads %j as %d, %d', (text, lat, lon) => {
     expect(parseCoordinates(text)).toEqual({ lat, lon });
   });
@@ -91,11 +102,15 @@ describe('parseCoordinates', () => {
     ['N 51° 46.200', 'missingValue'],
     ['51,7,9', 'ambiguous'],
     ['51.77N -9.58W', 'ambiguous'],
+    ['40.4 Norte 3.7 O', 'ambiguousDirection'],
+    ['33.4 Sud 70.6 O', 'ambiguousDirection'],
     ['51.77N 9.58S', 'wrongAxis'],
     ['51.77 - 9.58', 'unsupported'],
     ['51 46 9 34', 'unsupported'],
     ['32U 540021 5735610', 'unsupported'],
     ['32N 540021E 5735610N', 'unsupported'],
+    ['UTM 32 U 540021 5735610', 'unsupported'],
+    ['32U NC 40021 35610', 'unsupported'],
     ['540021 5735610', 'unsupported'],
     ['https://maps.app.goo.gl/Ab12Cd34', 'unsupported'],
     ['https://maps.google.com/?q=51,77,9,58', 'unsupported'],
@@ -104,6 +119,9 @@ describe('parseCoordinates', () => {
     ['geo:0.0,0.0?z=3&q=Kassel', 'unsupported'],
     ['https://www.google.com/maps/@51,77,9,58', 'unsupported'],
     ['https://maps.google.com/?q=51.77,9.58W', 'unsupported'],
+    ['https://maps.google.com/?q=48.1,1.5+Ouest', 'unsupported'],
+    ['https://maps.google.com/?q=48.1,1.5%C2%B0%20West', 'unsupported'],
+    ['geo:40.4,3.7 Oeste', 'unsupported'],
     [
       'https://www.google.com/maps/dir/Berlin/Uslar/@52.1,11.5,8z',
       'unsupported',
@@ -111,6 +129,18 @@ describe('parseCoordinates', () => {
     ['https://yandex.com/maps/?ll=9.58,51.77', 'unsupported'],
   ])('refuses %j as %s', (text, kind) => {
     expect(parseCoordinates(text)).toEqual({ error: { kind } });
+  });
+
+  test.each([
+    ['50.1 S 14.4 V', 'v'],
+    ['52.2 N 3.1 zachód', 'zachód'],
+    ['52.1 NB 5.9 OL', 'nb'],
+    ['51.77 Nordwest 9.58', 'nordwest'],
+    ['Hochsitz 51.77, 9.58', 'hochsitz'],
+  ])('refuses %j because of the word %j', (text, word) => {
+    expect(parseCoordinates(text)).toEqual({
+      error: { kind: 'unknownWord', word },
+    });
   });
 
   test('refuses more than 2,000 characters', () => {
@@ -128,6 +158,13 @@ describe('parseCoordinateField', () => {
     },
   );
 
+  test.each(['1.5 Ouest', '1,5 Oeste', 'Ovest 1° 30′'])(
+    'reads the longitude %j as -1.5',
+    text => {
+      expect(parseCoordinateField(text, 'lon')).toEqual({ value: -1.5 });
+    },
+  );
+
   test('accepts 95 as a longitude', () => {
     expect(parseCoordinateField('95', 'lon')).toEqual({ value: 95 });
   });
@@ -136,9 +173,10 @@ describe('parseCoordinateField', () => {
     ['', 'empty'],
     ['95', 'outOfRange'],
     ['9.58 E', 'wrongAxis'],
+    ['33.9 Z', 'unknownWord'],
     ['51 9.58', 'unsupported'],
     ['1e1', 'unsupported'],
-    ['0x10', 'unsupported'],
+    ['0x10', 'unknownWord'],
   ])('refuses the latitude %j as %s', (text, kind) => {
     expect(parseCoordinateField(text, 'lat')).toMatchObject({
       error: { kind },

@@ -50,7 +50,7 @@ export const locations: Texts['locations'] = {
     label: 'Ort oder Koordinaten suchen',
     placeholder: 'Ort oder Koordinaten',
     clear: 'Suche leeren',
-    areaNearTown: '{{area}} · bei {{town}}',
+    areaNearTown: '{{area}}\u00A0· bei\u00A0{{town}}',
     empty:
       'Kein Ort gefunden. Viele kleine Dörfer fehlen: Suche den nächsten größeren Ort und verschiebe dann die Karte.',
   },
@@ -82,6 +82,10 @@ export const locations: Texts['locations'] = {
     missingValue: 'Zwei Zahlen sind nötig: erst Breitengrad, dann Längengrad.',
     wrongAxis: 'Zum Breitengrad gehört N oder S, zum Längengrad O oder W.',
     ambiguous: 'Das ist nicht eindeutig. Schreibe es so: {{example}}.',
+    ambiguousDirection:
+      'O kann hier Ost oder West bedeuten. Schreibe „Ost“ oder „West“.',
+    unknownWord:
+      '„{{word}}“ ist nicht lesbar. Schreibe Richtungen als N, S, O oder W und lass andere Wörter weg.',
     outOfRange: {
       lat: 'Der Breitengrad muss zwischen −90 und 90 liegen, nicht bei {{value}}.',
       lon: 'Der Längengrad muss zwischen −180 und 180 liegen, nicht bei {{value}}.',

@@ -47,7 +47,7 @@ export const locations = {
     label: 'Search a town or paste coordinates',
     placeholder: 'Town or coordinates',
     clear: 'Clear search',
-    areaNearTown: '{{area}} · near {{town}}',
+    areaNearTown: '{{area}}\u00A0· near\u00A0{{town}}',
     empty:
       'No town found. Many small villages are not listed: search for the nearest town, then drag the map.',
   },
@@ -78,6 +78,9 @@ export const locations = {
     missingValue: 'Two numbers are needed: latitude, then longitude.',
     wrongAxis: 'Latitude takes N or S, and longitude takes E or W.',
     ambiguous: 'This can be read in two ways. Write it like {{example}}.',
+    ambiguousDirection: 'O can mean east or west here. Write E or W.',
+    unknownWord:
+      '“{{word}}” cannot be read. Write directions as N, S, E or W, and leave out other words.',
     outOfRange: {
       lat: 'Latitude must be between −90 and 90, not {{value}}.',
       lon: 'Longitude must be between −180 and 180, not {{value}}.',
