@@ -4,6 +4,7 @@ import {
   projectCoordinates,
   unprojectPoint,
 } from '../../src/domain/map/geometry';
+import { buildPrefixIndex } from '../../src/domain/map/prefixIndex';
 import { encodeTown, getCellIndex } from '../../src/domain/map/townEncoding';
 import type { Camera, Country, TownData } from '../../src/types/map';
 import { clampValue } from '../../src/utils/math';
@@ -23,7 +24,7 @@ export function buildTownData(towns: SourceTown[]): TownData {
   const cells = buildCells(towns, regionCodes);
   return {
     cells,
-    cellIndexes: Object.keys(cells).map(Number),
+    prefixIndex: buildPrefixIndex(cells),
     regions: regionCodes.map(code => code.slice(0, 2) + getRegionName(code)),
     countries: Object.fromEntries(
       countryCodes.map(code => [code, buildCountry(code, towns)]),

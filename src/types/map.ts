@@ -26,6 +26,13 @@ export interface Town extends Coordinates {
   regionIndex: number;
 }
 
+/** A town whose name and region are not decoded yet. See townEncoding.ts. */
+export interface TownRecord extends Coordinates {
+  population: number;
+  cell: string;
+  keysEnd: number;
+}
+
 /** The distance and the bearing from `town` to a position. */
 export interface TownOffset {
   town: Town;
@@ -42,8 +49,8 @@ export interface Country {
 export interface TownData {
   /** The encoded towns of each 1° cell by cell index, largest first. See townEncoding.ts. */
   cells: Record<number, string>;
-  /** The keys of `cells`. Enumerating them on each keystroke would take longer than the search. */
-  cellIndexes: number[];
+  /** See prefixIndex.ts. */
+  prefixIndex: Record<string, string>;
   /** Each entry is a two-letter country code followed by the name of the region. */
   regions: string[];
   countries: Record<string, Country>;
@@ -80,7 +87,7 @@ export interface Circle extends Point {
 }
 
 export interface TownLabel {
-  town: Town;
+  name: string;
   dot: Point;
   /** The rectangle around both the dot and the text. */
   bounds: Rectangle;

@@ -5,7 +5,7 @@ import type {
   Point,
   Rectangle,
   Size,
-  Town,
+  TownRecord,
   Viewport,
 } from '../../types/map';
 import { createScreenProjection, panCamera } from './camera';
@@ -78,7 +78,11 @@ export function buildViewport(
 }
 
 /** Lowers the population threshold until the canvas has enough towns, or has all of them. */
-function findCanvasTowns(mapData: MapData, camera: Camera, size: Size): Town[] {
+function findCanvasTowns(
+  mapData: MapData,
+  camera: Camera,
+  size: Size,
+): TownRecord[] {
   const canvas = getCanvasBounds(size);
   const top = panCamera(camera, { x: 0, y: canvas.height / 2 }, size);
   const bottom = panCamera(camera, { x: 0, y: -canvas.height / 2 }, size);
@@ -87,7 +91,7 @@ function findCanvasTowns(mapData: MapData, camera: Camera, size: Size): Town[] {
     latRadiusDeg: (top.lat - bottom.lat) / 2,
     lonRadiusDeg: (camera.spanDeg * canvas.width) / size.width / 2,
   };
-  let towns: Town[] = [];
+  let towns: TownRecord[] = [];
   for (const inhabitantsPerDegree of POPULATION_THRESHOLDS_PER_DEGREE) {
     towns = findTownsInArea(
       mapData,
@@ -125,7 +129,7 @@ function layOutRings(
     );
 }
 
-function estimateRadiusKm(town: Town): number {
+function estimateRadiusKm(town: TownRecord): number {
   return Math.sqrt(town.population / INHABITANTS_PER_KM2 / Math.PI);
 }
 

@@ -1,5 +1,5 @@
 import type { Coordinates } from '../../types/location';
-import type { Town, TownData, TownOffset } from '../../types/map';
+import type { TownData, TownOffset, TownRecord } from '../../types/map';
 import { MAX_NAME_LENGTH } from '../locations/parseLocationName';
 import { findTownsInArea } from './findTownsInArea';
 import {
@@ -8,6 +8,7 @@ import {
   computeKmPerLonDegree,
   KM_PER_LAT_DEGREE,
 } from './geometry';
+import { decodeTown } from './townEncoding';
 
 /** Growing radii keep the search small where towns are dense. */
 const SEARCH_RADII_KM = [10, 30, 100];
@@ -25,12 +26,16 @@ export function findNearestTown(
       radiusKm,
       minPopulation,
     )
-      .map(town => ({ town, distanceKm: computeDistanceKm(town, position) }))
+      .map(record => ({
+        record,
+        distanceKm: computeDistanceKm(record, position),
+      }))
       .sort((first, second) => first.distanceKm - second.distanceKm);
     if (nearest && nearest.distanceKm <= radiusKm) {
       return {
-        ...nearest,
-        bearingDeg: computeBearingDeg(nearest.town, position),
+        town: decodeTown(nearest.record),
+        distanceKm: nearest.distanceKm,
+        bearingDeg: computeBearingDeg(nearest.record, position),
       };
     }
   }
@@ -52,7 +57,7 @@ export function findTownsInSquare(
   center: Coordinates,
   radiusKm: number,
   minPopulation = 0,
-): Town[] {
+): TownRecord[] {
   const latRadiusDeg = radiusKm / KM_PER_LAT_DEGREE;
   const lonRadiusDeg = radiusKm / computeKmPerLonDegree(center.lat);
   return findTownsInArea(

@@ -1,11 +1,10 @@
 import type { Coordinates } from '../../types/location';
-import type { Town, TownData } from '../../types/map';
+import type { TownData, TownRecord } from '../../types/map';
 import {
   decodePopulation,
-  decodeTown,
+  decodeRecord,
   getCellIndex,
   KEYS_END,
-  RECORD_START,
 } from './townEncoding';
 
 interface Area {
@@ -14,64 +13,41 @@ interface Area {
   lonRadiusDeg: number;
 }
 
-/** The records of one cell, and the towns that have been decoded from the first of them. */
-interface DecodedCell {
-  records: string[];
-  towns: Town[];
-}
-
-const cellCaches = new WeakMap<TownData, Map<number, DecodedCell>>();
-
-/** Returns the towns in `area` that have at least `minPopulation` inhabitants. */
+/**
+ * Returns the towns in `area` that have at least `minPopulation` inhabitants. Where `area` crosses
+ * the antimeridian, their `lon` continues beyond ±180.
+ */
 export function findTownsInArea(
   mapData: TownData,
   { center, latRadiusDeg, lonRadiusDeg }: Area,
   minPopulation: number,
-): Town[] {
+): TownRecord[] {
   const south = center.lat - latRadiusDeg;
   const north = center.lat + latRadiusDeg;
   const west = center.lon - lonRadiusDeg;
   const east = center.lon + lonRadiusDeg;
+  const records: TownRecord[] = [];
 
-  const towns: Town[] = [];
-  for (let lat = Math.floor(south); lat <= north; lat++) {
-    for (let lon = Math.floor(west); lon <= east; lon++) {
-      towns.push(...readCell(mapData, getCellIndex(lat, lon), minPopulation));
+  /** A cell lists its largest towns first, so the scan ends at the first that is too small. */
+  function scanCell(cell: string, corner: Coordinates): void {
+    let keysEnd = cell.indexOf(KEYS_END);
+    while (keysEnd !== -1 && decodePopulation(cell, keysEnd) >= minPopulation) {
+      const record = decodeRecord(cell, keysEnd, corner);
+      const { lat, lon } = record;
+      if (lat >= south && lat <= north && lon >= west && lon <= east) {
+        records.push(record);
+      }
+      keysEnd = cell.indexOf(KEYS_END, keysEnd + 1);
     }
   }
-  return towns.filter(town => {
-    const lonDifference = Math.abs(town.lon - center.lon);
-    return (
-      town.lat >= south &&
-      town.lat <= north &&
-      Math.min(lonDifference, 360 - lonDifference) <= lonRadiusDeg
-    );
-  });
-}
 
-/** Decodes only as far as `minPopulation`, because the records are sorted by population. */
-function readCell(
-  mapData: TownData,
-  cellIndex: number,
-  minPopulation: number,
-): Town[] {
-  const text = mapData.cells[cellIndex];
-  if (
-    text === undefined ||
-    decodePopulation(text, text.indexOf(KEYS_END)) < minPopulation
-  ) {
-    return [];
+  for (let lat = Math.floor(south); lat <= north; lat++) {
+    for (let lon = Math.floor(west); lon <= east; lon++) {
+      const cell = mapData.cells[getCellIndex(lat, lon)];
+      if (cell !== undefined) {
+        scanCell(cell, { lat, lon });
+      }
+    }
   }
-  const cache = cellCaches.get(mapData) ?? new Map<number, DecodedCell>();
-  const cell = cache.get(cellIndex) ?? {
-    records: text.slice(1).split(RECORD_START),
-    towns: [],
-  };
-  cellCaches.set(mapData, cache.set(cellIndex, cell));
-
-  const endIndex = cell.records.findIndex((record, index) => {
-    const town = (cell.towns[index] ??= decodeTown(record, cellIndex));
-    return town.population < minPopulation;
-  });
-  return endIndex === -1 ? cell.towns : cell.towns.slice(0, endIndex);
+  return records;
 }

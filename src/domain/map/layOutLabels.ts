@@ -1,4 +1,11 @@
-import type { Point, Rectangle, Size, Town, TownLabel } from '../../types/map';
+import type {
+  Point,
+  Rectangle,
+  Size,
+  TownLabel,
+  TownRecord,
+} from '../../types/map';
+import { decodeName } from './townEncoding';
 
 type LabelLayout = Pick<TownLabel, 'bounds' | 'textOrigin' | 'textAnchor'>;
 
@@ -21,25 +28,31 @@ const LETTER_WIDTH = 0.58;
  * if it would cross the edge of `size`, an obstacle or an earlier label.
  */
 export function layOutLabels(
-  candidates: readonly { town: Town; dot: Point }[],
+  candidates: readonly { town: TownRecord; dot: Point }[],
   size: Size,
   obstacles: readonly Rectangle[],
 ): TownLabel[] {
   const labels: TownLabel[] = [];
   const occupied = [...obstacles];
+  const isFree = (bounds: Rectangle): boolean =>
+    !occupied.some(other => haveOverlap(bounds, other));
   for (const { town, dot } of candidates) {
+    // Each layout contains the dot, so a covered dot needs no name and no layouts.
+    const dotBounds = { x: dot.x, y: dot.y, width: 0, height: 0 };
+    if (!isFree(dotBounds)) {
+      continue;
+    }
+    const name = decodeName(town);
     const isMajor =
       labels.length < MAJOR_LABEL_COUNT &&
       town.population >= MIN_MAJOR_POPULATION;
     const fontSize = isMajor ? MAJOR_LABEL_FONT_SIZE : LABEL_FONT_SIZE;
-    const textWidth = estimateTextWidth(town.name) * fontSize;
+    const textWidth = estimateTextWidth(name) * fontSize;
     const layout = listLabelLayouts(dot, textWidth).find(
-      ({ bounds }) =>
-        isInside(bounds, size) &&
-        !occupied.some(other => haveOverlap(bounds, other)),
+      ({ bounds }) => isInside(bounds, size) && isFree(bounds),
     );
     if (layout) {
-      labels.push({ town, dot, isMajor, ...layout });
+      labels.push({ name, dot, isMajor, ...layout });
       occupied.push(layout.bounds);
     }
     if (labels.length === MAX_LABEL_COUNT) {
@@ -71,31 +84,32 @@ function estimateTextWidth(text: string): number {
 /** Returns the layouts right of, left of, above and below the dot. */
 function listLabelLayouts({ x, y }: Point, textWidth: number): LabelLayout[] {
   const width = textWidth + 2 * LABEL_OFFSET;
-  const beside = { y: y - LABEL_HEIGHT / 2, width, height: LABEL_HEIGHT };
-  const stacked = {
-    x: x - width / 2,
-    width,
-    height: LABEL_HEIGHT + LABEL_OFFSET,
-  };
+  const height = LABEL_HEIGHT;
+  const stackedHeight = height + LABEL_OFFSET;
   return [
     {
-      bounds: { ...beside, x: x - LABEL_OFFSET },
+      bounds: { x: x - LABEL_OFFSET, y: y - height / 2, width, height },
       textOrigin: { x: x + LABEL_OFFSET, y },
       textAnchor: 'start',
     },
     {
-      bounds: { ...beside, x: x + LABEL_OFFSET - width },
+      bounds: { x: x + LABEL_OFFSET - width, y: y - height / 2, width, height },
       textOrigin: { x: x - LABEL_OFFSET, y },
       textAnchor: 'end',
     },
     {
-      bounds: { ...stacked, y: y - LABEL_HEIGHT },
-      textOrigin: { x, y: y - LABEL_HEIGHT / 2 },
+      bounds: { x: x - width / 2, y: y - height, width, height: stackedHeight },
+      textOrigin: { x, y: y - height / 2 },
       textAnchor: 'middle',
     },
     {
-      bounds: { ...stacked, y: y - LABEL_OFFSET },
-      textOrigin: { x, y: y + LABEL_HEIGHT / 2 },
+      bounds: {
+        x: x - width / 2,
+        y: y - LABEL_OFFSET,
+        width,
+        height: stackedHeight,
+      },
+      textOrigin: { x, y: y + height / 2 },
       textAnchor: 'middle',
     },
   ];

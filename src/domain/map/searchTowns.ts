@@ -1,32 +1,34 @@
 import type { Coordinates } from '../../types/location';
 import type { Town, TownData } from '../../types/map';
 import { foldSearchKey, WORD_START } from './foldSearchKey';
-import { computeDistanceKm } from './geometry';
+import { computeDistanceKm, KM_PER_LAT_DEGREE } from './geometry';
+import { findCandidateCells } from './prefixIndex';
 import {
+  decodeKeys,
   decodePopulation,
+  decodeRecord,
   decodeTown,
-  getCellSouth,
-  getCellWest,
+  getCellCorner,
+  getCellIndex,
   KEY_SEPARATOR,
   KEYS_END,
-  RECORD_START,
 } from './townEncoding';
 
 interface Query {
   key: string;
-  /** Longest first, each with its `WORD_START`. */
+  /** Each with its `WORD_START`. */
   words: string[];
+  longestWord: string;
 }
 
-interface Match {
-  record: string;
-  /** The points for the match and the population. */
+interface RankedTown {
+  town: Town;
   points: number;
 }
 
 export const MIN_QUERY_LENGTH = 2;
 const MAX_RESULT_COUNT = 8;
-const MAX_DECODED_COUNT = 40;
+const MAX_CELL_DIAGONAL_KM = Math.SQRT2 * KM_PER_LAT_DEGREE;
 
 // One point equals a tenfold population.
 const WHOLE_NAME_POINTS = 2.5;
@@ -60,62 +62,90 @@ function rankTowns(
   if (!query) {
     return [];
   }
-  // Ranking by the distance of the cell first limits the number of records to decode.
-  const candidates = [];
-  for (const cellIndex of mapData.cellIndexes) {
-    const matches = findMatches(mapData.cells[cellIndex] ?? '', query);
-    if (matches.length > 0) {
-      const cellPoints = computeDistancePoints(
-        center,
-        getCellCenter(cellIndex),
-      );
-      for (const match of matches) {
-        candidates.push({ match, cellIndex, rank: match.points + cellPoints });
-      }
-    }
+  const ranking: RankedTown[] = [];
+  for (const cellIndex of listCells(mapData, query, center)) {
+    const cell = mapData.cells[cellIndex] ?? '';
+    addCellMatches(ranking, cell, cellIndex, query, center);
   }
-  return selectHighestRanks(candidates, MAX_DECODED_COUNT)
-    .map(({ match, cellIndex }) => {
-      const town = decodeTown(match.record, cellIndex);
-      return { town, rank: match.points + computeDistancePoints(center, town) };
-    })
-    .sort((first, second) => second.rank - first.rank)
-    .slice(0, MAX_RESULT_COUNT)
-    .map(({ town }) => town);
+  return ranking.map(({ town }) => town);
+}
+
+/** Starts at the latitude of `center`, so that the ranking fills with strong matches early. */
+function listCells(
+  mapData: TownData,
+  query: Query,
+  center: Coordinates,
+): number[] {
+  const cellIndexes = findCandidateCells(mapData, query.longestWord);
+  const centerIndex = getCellIndex(center.lat, center.lon);
+  return [
+    ...cellIndexes.filter(index => index <= centerIndex).reverse(),
+    ...cellIndexes.filter(index => index > centerIndex),
+  ];
 }
 
 function parseQuery(text: string): Query | null {
   const key = foldSearchKey(text);
-  const words = key
-    .split(WORD_START)
-    .filter(word => word !== '')
-    .sort((first, second) => second.length - first.length);
-  return words.some(word => word.length >= MIN_QUERY_LENGTH)
-    ? { key, words: words.map(word => WORD_START + word) }
-    : null;
+  const words = key.split(WORD_START).filter(word => word !== '');
+  const [longestWord = ''] = [...words].sort(
+    (first, second) => second.length - first.length,
+  );
+  if (longestWord.length < MIN_QUERY_LENGTH) {
+    return null;
+  }
+  return {
+    key,
+    words: words.map(word => WORD_START + word),
+    longestWord: WORD_START + longestWord,
+  };
 }
 
-/** Returns the records of `cell` in which each word of `query` starts a word. */
-function findMatches(cell: string, query: Query): Match[] {
-  const longestWord = query.words[0] ?? query.key;
-  const matches: Match[] = [];
-  let index = cell.indexOf(longestWord);
-  while (index !== -1) {
-    const start = cell.lastIndexOf(RECORD_START, index) + 1;
-    const keysEnd = cell.indexOf(KEYS_END, index);
-    const nextStart = cell.indexOf(RECORD_START, keysEnd);
-    const keys = cell.slice(start, keysEnd);
-    if (query.words.every(word => keys.includes(word))) {
-      matches.push({
-        record: cell.slice(start, nextStart === -1 ? cell.length : nextStart),
-        points:
-          computeMatchPoints(keys, query.key) +
-          Math.log10(decodePopulation(cell, keysEnd)),
-      });
-    }
-    index = cell.indexOf(longestWord, keysEnd);
+/**
+ * Adds to `ranking` the towns of `cell` in which each word of `query` starts a word. The cell lists
+ * its largest towns first, so the scan ends at the first town that is too small to enter `ranking`.
+ */
+function addCellMatches(
+  ranking: RankedTown[],
+  cell: string,
+  cellIndex: number,
+  query: Query,
+  center: Coordinates,
+): void {
+  let wordIndex = cell.indexOf(query.longestWord);
+  if (wordIndex === -1) {
+    return;
   }
-  return matches;
+  const corner = getCellCorner(cellIndex);
+  const maxDistancePoints = computeDistancePoints(
+    Math.max(0, computeDistanceKm(center, corner) - MAX_CELL_DIAGONAL_KM),
+  );
+  while (wordIndex !== -1) {
+    const keysEnd = cell.indexOf(KEYS_END, wordIndex);
+    const populationPoints = Math.log10(decodePopulation(cell, keysEnd));
+    const lowestPoints = ranking[MAX_RESULT_COUNT - 1]?.points ?? -Infinity;
+    const minMatchPoints = lowestPoints - populationPoints - maxDistancePoints;
+    if (minMatchPoints > WHOLE_NAME_POINTS) {
+      return;
+    }
+    const keys = decodeKeys(cell, keysEnd);
+    const matchPoints = computeMatchPoints(keys, query.key);
+    if (
+      matchPoints >= minMatchPoints &&
+      query.words.every(word => keys.includes(word))
+    ) {
+      const town = decodeTown(decodeRecord(cell, keysEnd, corner));
+      const distancePoints = computeDistancePoints(
+        computeDistanceKm(center, town),
+      );
+      ranking.push({
+        town,
+        points: matchPoints + populationPoints + distancePoints,
+      });
+      ranking.sort((first, second) => second.points - first.points);
+      ranking.splice(MAX_RESULT_COUNT);
+    }
+    wordIndex = cell.indexOf(query.longestWord, keysEnd);
+  }
 }
 
 function computeMatchPoints(keys: string, queryKey: string): number {
@@ -134,25 +164,6 @@ function computeMatchPoints(keys: string, queryKey: string): number {
 }
 
 /** The 20 km offset keeps the nearest village from outranking every city. */
-function computeDistancePoints(from: Coordinates, to: Coordinates): number {
-  return (
-    POINTS_PER_TENFOLD_DISTANCE * Math.log10(computeDistanceKm(from, to) + 20)
-  );
-}
-
-function getCellCenter(cellIndex: number): Coordinates {
-  return {
-    lat: getCellSouth(cellIndex) + 0.5,
-    lon: getCellWest(cellIndex) + 0.5,
-  };
-}
-
-/** Keeps ties. A typed array sorts natively, without a comparator call per pair. */
-function selectHighestRanks<Item extends { rank: number }>(
-  items: Item[],
-  count: number,
-): Item[] {
-  const ranks = new Float64Array(items.map(item => item.rank)).sort();
-  const minRank = ranks[ranks.length - count] ?? -Infinity;
-  return items.filter(item => item.rank >= minRank);
+function computeDistancePoints(distanceKm: number): number {
+  return POINTS_PER_TENFOLD_DISTANCE * Math.log10(distanceKm + 20);
 }

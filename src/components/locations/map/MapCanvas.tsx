@@ -1,5 +1,5 @@
 import { memo, type JSX } from 'react';
-import Svg, { Circle, G } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { getCanvasBounds } from '../../../domain/map/buildViewport';
 import {
   LABEL_FONT_SIZE,
@@ -7,6 +7,7 @@ import {
 } from '../../../domain/map/layOutLabels';
 import { colors } from '../../../theme/colors';
 import type { Size, Viewport } from '../../../types/map';
+import { formatCirclePath } from './formatCirclePath';
 import MapLabel from './MapLabel';
 import MapTerrain from './MapTerrain';
 
@@ -18,25 +19,25 @@ interface MapCanvasProps {
 /** The part of the map that moves with a gesture. */
 function MapCanvas({ viewport, size }: MapCanvasProps): JSX.Element {
   const { x, y, width, height } = getCanvasBounds(size);
+  const dots = viewport.labels.map(({ dot, isMajor }) => ({
+    ...dot,
+    radius: isMajor ? 3.5 : 2.5,
+  }));
   return (
     <Svg width={width} height={height} viewBox={`${x} ${y} ${width} ${height}`}>
       <MapTerrain tiles={viewport.tiles} builtUpAreas={viewport.builtUpAreas} />
+      {dots.length > 0 && (
+        <Path d={formatCirclePath(dots)} fill={colors.textSubtle} />
+      )}
       {viewport.labels.map((label, index) => (
-        <G key={index}>
-          <Circle
-            cx={label.dot.x}
-            cy={label.dot.y}
-            r={label.isMajor ? 3.5 : 2.5}
-            fill={label.isMajor ? colors.text : colors.textCaption}
-          />
-          <MapLabel
-            text={label.town.name}
-            origin={label.textOrigin}
-            textAnchor={label.textAnchor}
-            fontSize={label.isMajor ? MAJOR_LABEL_FONT_SIZE : LABEL_FONT_SIZE}
-            color={label.isMajor ? 'text' : 'textSubtle'}
-          />
-        </G>
+        <MapLabel
+          key={index}
+          text={label.name}
+          origin={label.textOrigin}
+          textAnchor={label.textAnchor}
+          fontSize={label.isMajor ? MAJOR_LABEL_FONT_SIZE : LABEL_FONT_SIZE}
+          color={label.isMajor ? 'text' : 'textSubtle'}
+        />
       ))}
     </Svg>
   );

@@ -2,6 +2,7 @@ import type { JSX } from 'react';
 import { G, Path } from 'react-native-svg';
 import { mapColors } from '../../../theme/mapColors';
 import type { Circle, PositionedTile, TileShapes } from '../../../types/map';
+import { formatCirclePath } from './formatCirclePath';
 
 interface MapTerrainProps {
   tiles: PositionedTile[];
@@ -45,18 +46,8 @@ export default function MapTerrain({
           )),
       )}
       {builtUpAreas.length > 0 && (
-        <Path
-          d={builtUpAreas.map(formatCirclePath).join('')}
-          fill={mapColors.builtUpArea}
-        />
+        <Path d={formatCirclePath(builtUpAreas)} fill={mapColors.builtUpArea} />
       )}
     </G>
   );
-}
-
-/** All circles share one path, because each SVG element is a native view. */
-function formatCirclePath({ x, y, radius }: Circle): string {
-  const arc = `a${radius.toFixed(1)} ${radius.toFixed(1)} 0 1 0`;
-  const diameter = 2 * Number(radius.toFixed(1));
-  return `M${(x - radius).toFixed(1)} ${y.toFixed(1)}${arc} ${diameter} 0${arc} ${-diameter} 0`;
 }

@@ -12,7 +12,7 @@ const spanArbitrary = fc.constantFrom(MIN_SPAN_DEG, 0.5, 2, 8, MAX_SPAN_DEG);
 
 function listLabelNames(camera: typeof SOLLING): string[] {
   return buildViewport(MAP_DATA, camera, SIZE, []).labels.map(
-    label => label.town.name,
+    label => label.name,
   );
 }
 

@@ -3,14 +3,7 @@ import { MAP_DATA } from '../../../data/mapData';
 import { parseLocationName } from '../../locations/parseLocationName';
 import { findNearestTown, proposeLocationName } from '../findNearestTown';
 import { computeDistanceKm } from '../geometry';
-import { decodeTown, RECORD_START } from '../townEncoding';
-
-const ALL_TOWNS = Object.entries(MAP_DATA.cells).flatMap(([cellKey, cell]) =>
-  cell
-    .slice(1)
-    .split(RECORD_START)
-    .map(record => decodeTown(record, Number(cellKey))),
-);
+import { ALL_TOWNS } from './allTowns';
 
 test('finds 51.77, 9.58 about 8 km south-west of Heinade', () => {
   expect(findNearestTown(MAP_DATA, { lat: 51.77, lon: 9.58 })).toMatchObject({
@@ -18,6 +11,12 @@ test('finds 51.77, 9.58 about 8 km south-west of Heinade', () => {
     distanceKm: expect.closeTo(7.9, 0),
     bearingDeg: expect.closeTo(207.5, 0),
   });
+});
+
+test('proposes the town instead of its census quarter in the canton of Zürich', () => {
+  expect(proposeLocationName(MAP_DATA, { lat: 47.303, lon: 8.605 })).toBe(
+    'Erlenbach',
+  );
 });
 
 test('returns null in the Atlantic', () => {

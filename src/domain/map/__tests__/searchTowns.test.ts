@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { MAP_DATA } from '../../../data/mapData';
 import { describeTown } from '../describeTown';
 import { searchTowns } from '../searchTowns';
+import { ALL_TOWNS } from './allTowns';
 
 const SOLLING = { lat: 51.77, lon: 9.58 };
 
@@ -19,6 +20,7 @@ test.each([
   ['Warszawa', 'Warsaw'],
   ['frankfurt main', 'Frankfurt am Main'],
   ['pyrmont', 'Bad Pyrmont'],
+  ['Neftenbach', 'Neftenbach'],
   ['holzm', 'Holzminden'],
   ['D-37603 Holzminden', 'Holzminden'],
   ['Uslar, Niedersachsen', 'Uslar'],
@@ -37,6 +39,21 @@ test('ranks the nearer of two similar towns first', () => {
 
 test('ranks a capital before a nearby small town', () => {
   expect(searchTowns(MAP_DATA, 'be', SOLLING)[0]?.name).toBe('Berlin');
+});
+
+test('finds each town by its name when the map is centred on it', () => {
+  const towns = ALL_TOWNS.filter(town => /[a-z]{3}/i.test(town.name));
+  fc.assert(
+    fc.property(fc.nat(towns.length - 1), index => {
+      const town = towns[index]!;
+      expect(searchTowns(MAP_DATA, town.name, town)).toContainEqual(town);
+    }),
+    { numRuns: 500 },
+  );
+});
+
+test('ranks a distant capital before the nearby towns that fill the list first', () => {
+  expect(searchTowns(MAP_DATA, 'lo', SOLLING)[0]?.name).toBe('London');
 });
 
 test.each(['', 'b', ';|_', 'xqzzy'])('finds nothing for %j', query => {

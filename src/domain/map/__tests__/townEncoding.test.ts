@@ -1,6 +1,13 @@
 import fc from 'fast-check';
 import { MAP_DATA } from '../../../data/mapData';
-import { decodeTown, encodeTown, getCellIndex } from '../townEncoding';
+import {
+  decodeRecord,
+  decodeTown,
+  encodeTown,
+  getCellCorner,
+  getCellIndex,
+  KEYS_END,
+} from '../townEncoding';
 
 test('decodes an encoded town to within 0.001°', () => {
   const townArbitrary = fc.record({
@@ -12,10 +19,10 @@ test('decodes an encoded town to within 0.001°', () => {
   });
   fc.assert(
     fc.property(townArbitrary, town => {
-      const record = encodeTown(town, []).slice(1);
-      expect(
-        decodeTown(record, getCellIndex(town.lat, town.lon)),
-      ).toMatchObject({
+      const cell = encodeTown(town, []);
+      const corner = getCellCorner(getCellIndex(town.lat, town.lon));
+      const record = decodeRecord(cell, cell.indexOf(KEYS_END), corner);
+      expect(decodeTown(record)).toMatchObject({
         name: town.name,
         lat: expect.closeTo(town.lat, 3),
         lon: expect.closeTo(town.lon, 3),
