@@ -49,17 +49,47 @@ async function pinchMapOpen(page: Page): Promise<void> {
   });
 }
 
-test('searches a town, drags the map and saves', async () => {
-  const page = await openScenarioPage('editor-new');
-  await page.getByLabel('Search a town').pressSequentially('uslar');
-  await page.getByRole('button', { name: /^Uslar, Niedersachsen/ }).click();
-  await page.getByText('In Uslar').waitFor();
-  await dragMap(page, 40);
-  await page.getByText(/km N of Uslar/).waitFor();
-  await page.getByRole('button', { name: 'Save' }).click();
+// Both towns open 60 km wide on 358 pt. The 33 pt after the drag threshold are 5.6 km.
+test.each([
+  ['Uslar', /6\skm N of Uslar/],
+  ['Winterberg', /4\skm N?E of Silbach/],
+])(
+  'a 40 pt drag from %s saves a location %s',
+  async (town, expectedCaption) => {
+    const page = await openScenarioPage('editor-new');
+    await page.getByLabel('Search a town').pressSequentially(town);
+    await page
+      .getByRole('button', { name: new RegExp(`^${town},.*Germany`) })
+      .first()
+      .click();
+    await page.getByText(`In ${town}`).waitFor();
+    await dragMap(page, 40);
+    await page.getByText(`In ${town}`).waitFor({ state: 'detached' });
+    await page.getByRole('button', { name: 'Save' }).click();
 
-  const row = page.getByRole('button', { name: /^Uslar,/ });
-  expect(await row.textContent()).toMatch(/\d\skm N of Uslar/);
+    const newRow = page.getByRole('button', { name: /km \w+ of/ }).nth(3);
+    expect(await newRow.textContent()).toMatch(expectedCaption);
+  },
+);
+
+test('the map keeps its height while the sheet opens', async () => {
+  const page = await openScenarioPage('locations-premium');
+  await page.getByText('8 km SW of Heinade').waitFor();
+  await page.getByLabel('Add a hunting ground').click();
+
+  const heights = await page.getByLabel('Map with a pin').evaluate(
+    map =>
+      new Promise<number[]>(resolve => {
+        const observedHeights: number[] = [];
+        new ResizeObserver(() =>
+          observedHeights.push(map.clientHeight),
+        ).observe(map);
+        setTimeout(() => resolve(observedHeights), 2000);
+      }),
+  );
+
+  // The first height can precede the sheet's measurement of its container.
+  expect(heights.length).toBeLessThanOrEqual(2);
 });
 
 test('dragging the map does not drag the sheet', async () => {

@@ -1,4 +1,8 @@
-import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import {
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetModalProps,
+} from '@gorhom/bottom-sheet';
 import {
   useEffect,
   useEffectEvent,
@@ -18,7 +22,20 @@ import SheetHandle from './SheetHandle';
 import { useSheetStackEntry } from './SheetStackContext';
 import { useUiServices } from './UiServicesContext';
 
-const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+const VARIANT_PROPS = {
+  menu: { backdropComponent: DismissingBackdrop, handleComponent: SheetHandle },
+  form: {
+    backdropComponent: InertBackdrop,
+    snapPoints: ['100%'],
+    enableDynamicSizing: false,
+    enablePanDownToClose: false,
+    enableContentPanningGesture: false,
+    keyboardBehavior: 'extend',
+    // With a handle or an over-drag margin, the library resizes the content in each frame of opening.
+    handleComponent: null,
+    overDragResistanceFactor: 0,
+  },
+} satisfies Record<string, Partial<BottomSheetModalProps>>;
 
 interface SheetProps {
   title: string;
@@ -44,7 +61,6 @@ export default function Sheet({
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
   const { isCovered } = useSheetStackEntry();
-  const isMenu = variant === 'menu';
   const requestClose = useEffectEvent(onClose);
 
   useEffect(() => {
@@ -82,18 +98,12 @@ export default function Sheet({
       accessibilityRole={null}
       stackBehavior="push"
       topInset={insets.top + spacing.gap}
-      snapPoints={isMenu ? undefined : FULL_HEIGHT_SNAP_POINTS}
-      enableDynamicSizing={isMenu}
-      enablePanDownToClose={isMenu}
-      enableContentPanningGesture={isMenu}
-      keyboardBehavior={isMenu ? 'interactive' : 'extend'}
       keyboardBlurBehavior="restore"
-      backdropComponent={isMenu ? DismissingBackdrop : InertBackdrop}
       backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}
       onDismiss={handleDismiss}
+      {...VARIANT_PROPS[variant]}
     >
-      {isMenu ? (
+      {variant === 'menu' ? (
         <BottomSheetScrollView
           aria-hidden={isCovered}
           keyboardShouldPersistTaps="handled"
@@ -115,6 +125,7 @@ export default function Sheet({
           style={styles.form}
           onAccessibilityEscape={onClose}
         >
+          <SheetHandle />
           {header}
           {children}
         </View>

@@ -1,8 +1,9 @@
 import { useRef, useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 import ConfirmSheet from '../../components/common/ConfirmSheet';
 import Sheet from '../../components/common/Sheet';
+import Spinner from '../../components/common/Spinner';
 import LocationForm from '../../components/locations/editor/LocationForm';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useMapData } from '../../hooks/useMapData';
@@ -13,7 +14,6 @@ import {
   getDeviceCountryCode,
   requestPosition,
 } from '../../store/thunks/locations';
-import { colors } from '../../theme/colors';
 import type {
   Location,
   LocationInput,
@@ -77,12 +77,7 @@ export default function LocationEditorSheet({
             onSave={saveLocation}
           />
         ) : (
-          <ActivityIndicator
-            aria-label={t('locations.map.loading')}
-            color={colors.accent}
-            size="large"
-            style={styles.spinner}
-          />
+          <Spinner label={t('locations.map.loading')} />
         )}
       </Sheet>
       {isConfirmingDiscard && (
@@ -99,7 +94,3 @@ export default function LocationEditorSheet({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  spinner: { flex: 1 },
-});

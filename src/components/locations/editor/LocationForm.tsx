@@ -1,4 +1,4 @@
-import { useEffect, useState, type JSX } from 'react';
+import { useCallback, useEffect, useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
@@ -51,9 +51,8 @@ export default function LocationForm({
   const insets = useSafeAreaInsets();
   const { draft, dispatch, position, name, isTownQuery, errors, isDirty } =
     useLocationDraft(mapData, countryCode, location);
-  const { scrollRef, measureViewport, measureSection, revealSection } =
-    useSectionScroll();
-  const devicePosition = useDevicePosition({
+  const { scrollRef, recordLayout, revealSection } = useSectionScroll();
+  const { cancelRequest, ...devicePosition } = useDevicePosition({
     initialError: positionError,
     requestPosition,
     onPosition: coordinates =>
@@ -69,14 +68,19 @@ export default function LocationForm({
   useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
 
   function changePosition(action: DraftAction): void {
-    devicePosition.cancelRequest();
+    cancelRequest();
     dispatch(action);
   }
 
-  function chooseTown(town: Town): void {
-    Keyboard.dismiss();
-    changePosition({ type: 'choosePosition', position: town });
-  }
+  // A stable function keeps the previous results from rendering again on each keystroke.
+  const chooseTown = useCallback(
+    (town: Town) => {
+      Keyboard.dismiss();
+      cancelRequest();
+      dispatch({ type: 'choosePosition', position: town });
+    },
+    [cancelRequest, dispatch],
+  );
 
   function chooseFirstTown(): void {
     const [town] = searchTowns(mapData, draft.query, draft.camera);
@@ -102,7 +106,7 @@ export default function LocationForm({
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
-        onLayout={measureViewport}
+        onLayout={event => recordLayout('viewport', event)}
       >
         {devicePosition.error && (
           <PositionErrorNotice
@@ -110,7 +114,7 @@ export default function LocationForm({
             onOpenSettings={onOpenSettings}
           />
         )}
-        <View onLayout={event => measureSection('search', event)}>
+        <View onLayout={event => recordLayout('search', event)}>
           <SearchField
             value={draft.query}
             error={visibleErrors.query}
@@ -138,7 +142,7 @@ export default function LocationForm({
               }
               onLocate={() => void devicePosition.startRequest()}
             />
-            <View onLayout={event => measureSection('coordinates', event)}>
+            <View onLayout={event => recordLayout('coordinates', event)}>
               <CoordinateFields
                 values={draft.fields}
                 errors={visibleErrors}
@@ -148,7 +152,7 @@ export default function LocationForm({
                 onFocus={() => revealSection('coordinates')}
               />
             </View>
-            <View onLayout={event => measureSection('name', event)}>
+            <View onLayout={event => recordLayout('name', event)}>
               <NameField
                 value={name}
                 error={position ? visibleErrors.name : undefined}

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import type {
   Coordinates,
   PositionError,
@@ -45,11 +45,11 @@ export function useDevicePosition({
     }
   }
 
-  function cancelRequest(): void {
+  const cancelRequest = useCallback(() => {
     pendingRequest.current = null;
     setIsLocating(false);
     setError(undefined);
-  }
+  }, []);
 
   return { isLocating, error, startRequest, cancelRequest };
 }

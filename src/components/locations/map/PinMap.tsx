@@ -1,4 +1,4 @@
-import { useMemo, useState, type JSX } from 'react';
+import { useDeferredValue, useMemo, useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { buildViewport } from '../../../domain/map/buildViewport';
@@ -6,15 +6,13 @@ import { formatPositionCaption } from '../../../domain/map/formatPositionCaption
 import { colors } from '../../../theme/colors';
 import { radii } from '../../../theme/layout';
 import { mapColors } from '../../../theme/mapColors';
-import type { MapData, Size } from '../../../types/map';
+import type { MapData } from '../../../types/map';
 import AppText from '../../common/AppText';
 import MapCanvas from './MapCanvas';
 import MapControls, { type MapControlsProps } from './MapControls';
 import MapGestureLayer from './MapGestureLayer';
 import { CONTROLS_SIZE, listObstacles, MAP_PADDING } from './mapLayout';
 import MapPin from './MapPin';
-
-const UNMEASURED_SIZE: Size = { width: 0, height: 0 };
 
 interface PinMapProps extends MapControlsProps {
   mapData: MapData;
@@ -29,23 +27,36 @@ export default function PinMap({
 }: PinMapProps): JSX.Element {
   const { camera, onCameraChange } = controlsProps;
   const { t } = useTranslation();
-  const [size, setSize] = useState(UNMEASURED_SIZE);
-  const [captionSize, setCaptionSize] = useState(UNMEASURED_SIZE);
+  const [measuredSize, setMeasuredSize] = useState({ width: 0, height: 0 });
+  // The keyboard resizes the map in each frame. Only the first size is drawn without deferral.
+  const deferredSize = useDeferredValue(measuredSize);
+  const size = deferredSize.width > 0 ? deferredSize : measuredSize;
+  const [captionHeight, setCaptionHeight] = useState(0);
   const viewport = useMemo(
     () =>
       size.width > 0
-        ? buildViewport(mapData, camera, size, listObstacles(size, captionSize))
+        ? buildViewport(
+            mapData,
+            camera,
+            size,
+            listObstacles(size, captionHeight),
+          )
         : null,
-    [mapData, camera, size, captionSize],
+    [mapData, camera, size, captionHeight],
   );
-  const caption = hasPosition
-    ? (formatPositionCaption(t, mapData, camera) ?? t('locations.map.noTown'))
-    : t('locations.map.hint');
+  const caption = useMemo(
+    () =>
+      hasPosition
+        ? (formatPositionCaption(t, mapData, camera) ??
+          t('locations.map.noTown'))
+        : t('locations.map.hint'),
+    [t, mapData, camera, hasPosition],
+  );
 
   return (
     <View
       style={styles.map}
-      onLayout={event => setSize(event.nativeEvent.layout)}
+      onLayout={event => setMeasuredSize(event.nativeEvent.layout)}
     >
       <View
         accessible
@@ -73,7 +84,7 @@ export default function PinMap({
       </View>
       <View
         style={styles.caption}
-        onLayout={event => setCaptionSize(event.nativeEvent.layout)}
+        onLayout={event => setCaptionHeight(event.nativeEvent.layout.height)}
       >
         <AppText aria-live="polite" variant="label">
           {caption}

@@ -13,7 +13,7 @@ export const CONTROLS_SIZE: Size = {
 };
 
 /** Returns the areas of the pin, the controls and the caption, which labels avoid. */
-export function listObstacles(map: Size, caption: Size): Rectangle[] {
+export function listObstacles(map: Size, captionHeight: number): Rectangle[] {
   return [
     {
       ...PIN_SIZE,
@@ -28,9 +28,11 @@ export function listObstacles(map: Size, caption: Size): Rectangle[] {
       y: map.height - CONTROLS_SIZE.height,
     },
     {
-      ...caption,
-      x: MAP_PADDING,
-      y: map.height - MAP_PADDING - caption.height,
+      x: 0,
+      y: map.height - MAP_PADDING - captionHeight,
+      // The caption's own width changes with each drag, which would lay out the labels twice.
+      width: map.width,
+      height: captionHeight,
     },
   ];
 }
