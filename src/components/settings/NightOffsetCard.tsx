@@ -27,6 +27,7 @@ export default function NightOffsetCard({
   onChange,
 }: NightOffsetCardProps): JSX.Element {
   const { t } = useTranslation();
+  const offsetText = t('format.minutes', { minutes: nightOffsetMin });
   const tonightText =
     typeof tonight === 'string'
       ? t(`settings.legalNight.${tonight}`)
@@ -37,14 +38,13 @@ export default function NightOffsetCard({
         <Stepper
           variant="amount"
           value={nightOffsetMin}
+          valueText={offsetText}
           range={SETTING_RANGES.nightOffsetMin}
           onChange={onChange}
           decrementLabel={t('settings.legalNight.decrease')}
           incrementLabel={t('settings.legalNight.increase')}
         >
-          <AppText variant="title">
-            {t('format.minutes', { minutes: nightOffsetMin })}
-          </AppText>
+          <AppText variant="title">{offsetText}</AppText>
         </Stepper>
         <AppText variant="secondary" color="textSubtle" align="center">
           {t('settings.legalNight.offset')}
