@@ -8,7 +8,7 @@ import { formatDate } from '../format/formatDate';
 import { formatFetchTime } from '../format/formatTime';
 import { getScoreBand } from '../scoreBand';
 import { buildWidgetContent } from './buildWidgetContent';
-import { buildWindowLines, type LineOptions } from './buildWindowLines';
+import { buildWindowLines, type ColumnWidth } from './buildWindowLines';
 
 const MEDIUM_WIDGET_DAY_COUNT = 3;
 
@@ -29,19 +29,23 @@ interface EntryContext extends WidgetSource {
   today: string;
 }
 
-export function buildUnscoredDay(t: Translate): WidgetDay {
-  const lines = [{ icon: null, text: t('weather.needsData') }];
+export function buildUnscoredDay(
+  t: Translate,
+  columnWidth: ColumnWidth,
+): WidgetDay {
+  const key = columnWidth === 'wide' ? 'weather.needsData' : 'widgets.noData';
+  const lines = [{ icon: null, text: t(key) }];
   return { heading: null, score: null, band: null, lines };
 }
 
 function buildDay(
   { t, time, location, getGeneralScore }: EntryContext,
   date: string,
-  columnWidth: LineOptions['columnWidth'],
+  columnWidth: ColumnWidth,
 ): WidgetDay {
   const dayScore = getGeneralScore(date);
   if (!dayScore) {
-    return buildUnscoredDay(t);
+    return buildUnscoredDay(t, columnWidth);
   }
   const { timeZone } = location;
   return {
@@ -100,10 +104,12 @@ function buildMediumContent(
     ...buildDay(context, date, 'narrow'),
     heading: formatDate(t, date, 'weekdayDay'),
   }));
-  const hasScore = days.some(day => day.score !== null);
+  if (days.every(day => day.score === null)) {
+    return buildSmallContent(context);
+  }
   return buildWidgetContent(t, {
     title: location.name,
-    caption: hasScore ? formatAsOf(context) : '',
+    caption: formatAsOf(context),
     days,
   });
 }

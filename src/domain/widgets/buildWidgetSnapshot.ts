@@ -31,7 +31,7 @@ function buildFinalEntry(
 ): WidgetEntry {
   const content = buildWidgetContent(t, {
     title: location.name,
-    days: [buildUnscoredDay(t)],
+    days: [buildUnscoredDay(t, 'wide')],
   });
   return { start, small: content, medium: content };
 }

@@ -9,13 +9,15 @@ import {
 } from '../scoring/listSitWindows';
 import { findRecommendedWindow } from '../scoring/recommendedWindow';
 
+/** `narrow` is one of the three columns of the medium widget. */
+export type ColumnWidth = 'narrow' | 'wide';
+
 export interface LineOptions {
   t: Translate;
   timeZone: string;
   /** Epoch milliseconds at which the lines are shown. */
   time: number;
-  /** `narrow` is one of the three columns of the medium widget. */
-  columnWidth: 'narrow' | 'wide';
+  columnWidth: ColumnWidth;
 }
 
 /** Returns one hazard. The hazard of a window other than `shownWindow` gets that window's start time. */
@@ -64,7 +66,7 @@ export function buildWindowLines(
   const window = findRecommendedWindow(dayScore, time) ?? remainingWindows[0];
   if (!window) {
     const hasWindows = listSitWindows(dayScore).length > 0;
-    const key = hasWindows ? 'widgets.windowsEnded' : 'sit.noWindow';
+    const key = hasWindows ? 'widgets.windowsEnded' : 'widgets.noWindow';
     return [{ icon: null, text: t(key) }];
   }
   return [

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { buildForecast, buildLocation } from '../../../../test/builders';
 import { tGerman } from '../../../../test/translate';
 import { buildTestSnapshot } from '../../../../test/widgetSnapshot';
-import type { WidgetSnapshot } from '../../../types/widget';
+import type { ForecastCache } from '../../../types/weather';
+import type { WidgetEntry, WidgetSnapshot } from '../../../types/widget';
 import { computeDayForecast } from '../../scoring/computeDayForecast';
 import { findWidgetEntry } from '../findWidgetEntry';
 
@@ -11,12 +12,12 @@ const NEEDS_WEATHER_DAY = {
   lines: [{ text: 'needs weather data' }],
 };
 
-function findEntryAt(snapshot: WidgetSnapshot, dateTime: string) {
+function findEntryAt(snapshot: WidgetSnapshot, dateTime: string): WidgetEntry {
   return findWidgetEntry(snapshot, Date.parse(dateTime));
 }
 
 /** Returns a forecast from Thursday 22:50 in which only Friday is windy and wet. */
-function buildThursdayForecast() {
+function buildThursdayForecast(): ForecastCache {
   const fridayStart = Date.parse('2027-10-08T00:00+02:00');
   return buildForecast({
     date: '2027-10-07',
@@ -64,7 +65,7 @@ test('the medium widget shows today and a lock to a free user', () => {
   });
 });
 
-test('both widgets ask for a hunting ground without a location', () => {
+test('both widgets show a message without a location', () => {
   const message = { title: 'No hunting ground' };
 
   expect(buildTestSnapshot({ location: null }).entries).toMatchObject([
@@ -81,7 +82,16 @@ test('shows "needs weather data" without a cache', () => {
   });
 });
 
-test('a premium user sees "needs weather data" only for the dates that the cache lacks', () => {
+test('the medium widget of a premium user has one ring without a cache', () => {
+  const [entry] = buildTestSnapshot({
+    forecast: null,
+    isPremium: true,
+  }).entries;
+
+  expect(entry.medium.days).toMatchObject([NEEDS_WEATHER_DAY]);
+});
+
+test('the medium widget has a short text for a date that the cache lacks', () => {
   const forecast = buildForecast({ dayCount: 2 });
 
   const [entry] = buildTestSnapshot({ forecast, isPremium: true }).entries;
@@ -89,7 +99,7 @@ test('a premium user sees "needs weather data" only for the dates that the cache
   expect(entry.medium.days).toMatchObject([
     { band: 'good' },
     { band: 'good' },
-    NEEDS_WEATHER_DAY,
+    { score: null, lines: [{ text: 'no forecast' }] },
   ]);
 });
 
@@ -125,7 +135,7 @@ test.each([
   ['at render time', '2027-10-07T07:00+02:00'],
 ])(
   'a cache that ends on 5 October needs weather data on 7 October, built %s',
-  (_, now) => {
+  (_description, now) => {
     const forecast = buildForecast({ date: '2027-10-04', dayCount: 2 });
 
     const entry = findEntryAt(

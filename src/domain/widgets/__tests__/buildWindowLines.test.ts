@@ -1,5 +1,6 @@
 import { t, tGerman } from '../../../../test/translate';
 import type { DayScore, SitWindow } from '../../../types/score';
+import type { WidgetLine } from '../../../types/widget';
 import { buildWindowLines, type LineOptions } from '../buildWindowLines';
 
 function parseClockTime(clockTime: string): number {
@@ -39,7 +40,7 @@ function buildLines(
   morningWindow: SitWindow | null,
   eveningWindow: SitWindow | null,
   options: Partial<LineOptions> = {},
-) {
+): WidgetLine[] {
   return buildWindowLines(
     { ...DAY_SCORE, morningWindow, eveningWindow },
     {

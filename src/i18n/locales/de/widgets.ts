@@ -3,6 +3,8 @@ import type { Texts } from '../en';
 export const widgets: Texts['widgets'] = {
   asOf: 'Stand {{time}}',
   windowsEnded: 'Ansitze vorbei',
+  noWindow: 'kein Zeitfenster',
+  noData: 'keine Daten',
   legalNight: {
     wide: { starts: 'Nachtzeit ab {{time}}', ends: 'Nachtzeit bis {{time}}' },
     narrow: { starts: 'Nacht ab {{time}}', ends: 'Nacht bis {{time}}' },

@@ -1,6 +1,8 @@
 export const widgets = {
   asOf: 'as of {{time}}',
   windowsEnded: 'sits are over',
+  noWindow: 'no good window',
+  noData: 'no forecast',
   legalNight: {
     wide: {
       starts: 'Deer: night from {{time}}',
