@@ -5,25 +5,44 @@ import { SPECIES_IDS } from '../../types/species';
 import Card from '../common/Card';
 import { CELL_GAP, CELL_HEIGHT, PORTRAIT_SIZE } from './compareLayout';
 import SpeciesScoreRow, { type SpeciesScoreRowProps } from './SpeciesScoreRow';
+import SpeciesSkeleton from './SpeciesSkeleton';
 import WeekdayRow from './WeekdayRow';
 
 /** The first commit of Compare holds only the first location's row. */
 const INITIAL_ROW_COUNT = 0;
 
-type SpeciesGridProps = Omit<SpeciesScoreRowProps, 'speciesId'>;
+interface SpeciesGridProps extends Omit<SpeciesScoreRowProps, 'speciesId'> {
+  name: string;
+  isLoading: boolean;
+}
 
 /** Mounts its rows one at a time, into a height that is reserved for all of them. */
-export default function SpeciesGrid(props: SpeciesGridProps): JSX.Element {
-  const rowCount = useIncrementalCount(INITIAL_ROW_COUNT, SPECIES_IDS.length);
+export default function SpeciesGrid({
+  name,
+  isLoading,
+  ...rowProps
+}: SpeciesGridProps): JSX.Element {
+  const rowCount = useIncrementalCount(
+    INITIAL_ROW_COUNT,
+    isLoading ? 0 : SPECIES_IDS.length,
+  );
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <WeekdayRow columns={props.columns} />
+        <WeekdayRow columns={rowProps.columns} />
       </View>
       <View style={styles.rows}>
-        {SPECIES_IDS.slice(0, rowCount).map(speciesId => (
-          <SpeciesScoreRow key={speciesId} speciesId={speciesId} {...props} />
-        ))}
+        {isLoading ? (
+          <SpeciesSkeleton name={name} />
+        ) : (
+          SPECIES_IDS.slice(0, rowCount).map(speciesId => (
+            <SpeciesScoreRow
+              key={speciesId}
+              speciesId={speciesId}
+              {...rowProps}
+            />
+          ))
+        )}
       </View>
     </Card>
   );

@@ -154,3 +154,14 @@ test('a name with template syntax appears unchanged', async () => {
 
   expect(screen.getByText(`Species at ${name}`)).toBeOnTheScreen();
 });
+
+test.each(['Harz Edge', 'Species at Solling North'])(
+  '"%s" shows a loading state until its forecast arrives',
+  async name => {
+    await openCompare(createDevice({ weatherMode: 'timeout' }));
+
+    expect(
+      screen.getByRole('progressbar', { name: `${name}, loading` }),
+    ).toBeOnTheScreen();
+  },
+);

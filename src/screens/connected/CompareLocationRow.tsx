@@ -1,11 +1,10 @@
 import { memo, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CELL_HEIGHT, CELL_RADIUS } from '../../components/week/compareLayout';
 import DateScorer from '../../components/week/DateScorer';
 import LocationRowLayout from '../../components/week/LocationRowLayout';
 import RetryRow from '../../components/week/RetryRow';
 import ScoreRow from '../../components/week/ScoreRow';
-import SkeletonBlock from '../../components/week/SkeletonBlock';
+import SkeletonCells from '../../components/week/SkeletonCells';
 import type { DateColumn } from '../../components/week/useDateColumns';
 import { formatFetchTime } from '../../domain/format/formatTime';
 import { useDeferredScoring } from '../../hooks/useDeferredScoring';
@@ -56,11 +55,7 @@ export default memo(function CompareLocationRow({
         {error && !isLoading ? (
           <RetryRow locationName={name} onRetry={retryRequest} />
         ) : (
-          <SkeletonBlock
-            name={name}
-            height={CELL_HEIGHT}
-            borderRadius={CELL_RADIUS}
-          />
+          <SkeletonCells name={name} rowCount={1} />
         )}
       </LocationRowLayout>
     );

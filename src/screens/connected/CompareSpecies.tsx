@@ -2,7 +2,6 @@ import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import Section from '../../components/common/Section';
-import SkeletonBlock from '../../components/week/SkeletonBlock';
 import SpeciesGrid from '../../components/week/SpeciesGrid';
 import { useDateColumns } from '../../components/week/useDateColumns';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
@@ -14,10 +13,7 @@ import {
   selectWeekForecasts,
 } from '../../store/selectors/week';
 import { updateSelection } from '../../store/slices/selection';
-import { radii } from '../../theme/layout';
 import type { SpeciesId } from '../../types/species';
-
-const SKELETON_HEIGHT = 420;
 
 /** Species by days, at the visible location. */
 export default function CompareSpecies(): JSX.Element {
@@ -37,19 +33,13 @@ export default function CompareSpecies(): JSX.Element {
 
   return (
     <Section title={title}>
-      {isLoading && dayForecasts.length === 0 ? (
-        <SkeletonBlock
-          name={title}
-          height={SKELETON_HEIGHT}
-          borderRadius={radii.card}
-        />
-      ) : (
-        <SpeciesGrid
-          columns={columns}
-          dayForecasts={dayForecasts}
-          onPressCell={openDetail}
-        />
-      )}
+      <SpeciesGrid
+        name={title}
+        isLoading={isLoading && dayForecasts.length === 0}
+        columns={columns}
+        dayForecasts={dayForecasts}
+        onPressCell={openDetail}
+      />
     </Section>
   );
 }

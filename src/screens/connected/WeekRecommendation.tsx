@@ -1,10 +1,11 @@
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import Button from '../../components/common/Button';
 import BestOfWeekCard from '../../components/week/BestOfWeekCard';
 import BestOfWeekMessage from '../../components/week/BestOfWeekMessage';
-import SkeletonBlock from '../../components/week/SkeletonBlock';
+import NamedSkeleton from '../../components/week/NamedSkeleton';
 import { WEEK_DAY_COUNT } from '../../domain/access';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useForecastStatus } from '../../hooks/useForecastStatus';
@@ -15,8 +16,6 @@ import {
   selectWeekForecasts,
 } from '../../store/selectors/week';
 import { radii } from '../../theme/layout';
-
-const SKELETON_HEIGHT = 129;
 
 /** Best of the week for a premium user, or the reason why there is none. */
 export default function WeekRecommendation(): JSX.Element {
@@ -30,11 +29,9 @@ export default function WeekRecommendation(): JSX.Element {
 
   if (isWeekIncomplete && isLoading && !error) {
     return (
-      <SkeletonBlock
-        name={t('week.best.label')}
-        height={SKELETON_HEIGHT}
-        borderRadius={radii.card}
-      />
+      <NamedSkeleton name={t('week.best.label')}>
+        <View style={styles.skeleton} />
+      </NamedSkeleton>
     );
   }
   if (bestOfWeek) {
@@ -73,3 +70,7 @@ export default function WeekRecommendation(): JSX.Element {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  skeleton: { height: 129, borderRadius: radii.card },
+});

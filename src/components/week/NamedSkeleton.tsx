@@ -3,18 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useUiServices } from '../common/UiServicesContext';
 
-interface SkeletonBlockProps {
+interface NamedSkeletonProps {
   /** The name of the content that is loading. */
   name: string;
-  height: number;
-  borderRadius: number;
+  children: JSX.Element;
 }
 
-export default function SkeletonBlock({
+export default function NamedSkeleton({
   name,
-  height,
-  borderRadius,
-}: SkeletonBlockProps): JSX.Element {
+  children,
+}: NamedSkeletonProps): JSX.Element {
   const { t } = useTranslation();
   const { Skeleton } = useUiServices();
   return (
@@ -23,9 +21,7 @@ export default function SkeletonBlock({
       role="progressbar"
       aria-label={`${name}, ${t('week.loading')}`}
     >
-      <Skeleton>
-        <View style={{ height, borderRadius }} />
-      </Skeleton>
+      <Skeleton>{children}</Skeleton>
     </View>
   );
 }
