@@ -32,7 +32,12 @@ export default function WindowNotes({
         />
       )}
       {legalNightNote !== null && (
-        <IconText icon="scale-balance" text={legalNightNote} color="info" />
+        <IconText
+          icon="scale-balance"
+          text={legalNightNote}
+          color="textSubtle"
+          iconColor="info"
+        />
       )}
     </>
   );
