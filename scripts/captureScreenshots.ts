@@ -40,7 +40,7 @@ async function listScenarioNames(
 ): Promise<string[]> {
   await page.goto(baseUrl);
   await page.waitForSelector('body[data-ready]');
-  const names = await page.evaluate(() => window.scenarioNames);
+  const names = await page.evaluate(() => window.listScenarioNames());
   const namePattern = new RegExp(namePatterns.join('|'));
   return names.filter(name => namePattern.test(name));
 }

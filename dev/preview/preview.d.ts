@@ -4,6 +4,6 @@ declare global {
   interface Window {
     /** Set in the app's window, for the control panel and for browser automation. */
     fakeDevice: FakeDevice;
-    scenarioNames: string[];
+    listScenarioNames: () => Promise<string[]>;
   }
 }

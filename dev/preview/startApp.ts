@@ -6,7 +6,7 @@ import { createFakeServices } from '../fakes/createFakeServices';
 import { buildDeviceState } from '../sampleData';
 import { loadDeviceState, saveDeviceState } from './deviceStorage';
 import { emulateFontScale } from './emulateFontScale';
-import { getScenario, SCENARIO_NAMES } from './scenarios/registry';
+import { listScenarioNames, loadScenario } from './scenarios/registry';
 import { showSystemBars } from './showSystemBars';
 
 // BottomSheetTextInput calls these two functions, which react-native-web lacks.
@@ -23,7 +23,8 @@ Object.assign(HTMLInputElement.prototype, {
 export async function startApp(rootElement: HTMLElement): Promise<void> {
   const query = new URLSearchParams(window.location.search);
   const scenarioName = query.get('scenario');
-  const scenario = scenarioName === null ? null : getScenario(scenarioName);
+  const scenario =
+    scenarioName === null ? null : await loadScenario(scenarioName);
   const languageCode = query.get('language') ?? 'en';
   const device = createFakeDevice(
     scenario
@@ -32,7 +33,7 @@ export async function startApp(rootElement: HTMLElement): Promise<void> {
   );
   window.addEventListener('pagehide', () => saveDeviceState(device.getState()));
   window.fakeDevice = device;
-  window.scenarioNames = SCENARIO_NAMES;
+  window.listScenarioNames = listScenarioNames;
   window.frameElement?.dispatchEvent(new Event('appstart'));
 
   if (query.has('fontScale')) {

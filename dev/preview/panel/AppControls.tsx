@@ -1,7 +1,12 @@
 import type { JSX } from 'react';
 import { createFakeDevice } from '../../fakes/createFakeDevice';
+import { listScenarioNames } from '../scenarios/registry';
 import SelectField from './SelectField';
 import type { ControlsProps } from './types';
+
+const scenarioOptions = Object.fromEntries(
+  (await listScenarioNames()).map(name => [name, name]),
+);
 
 interface AppControlsProps extends ControlsProps {
   appWindow: Window;
@@ -12,10 +17,6 @@ export default function AppControls({
   state,
   appWindow,
 }: AppControlsProps): JSX.Element {
-  const scenarioOptions = Object.fromEntries(
-    appWindow.scenarioNames.map(name => [name, name]),
-  );
-
   function restartApp(): void {
     appWindow.location.replace('/');
   }

@@ -1,20 +1,23 @@
 import type { Scenario, Scenarios } from './types';
 
-const scenariosByFile = import.meta.glob<Scenarios>('./*.scenarios.ts', {
-  eager: true,
+// The files generate weather when they are evaluated, so a start without a scenario loads none.
+const fileLoaders = import.meta.glob<Scenarios>('./*.scenarios.ts', {
   import: 'scenarios',
 });
 
-const scenariosByName = new Map(
-  Object.values(scenariosByFile).flatMap(scenarios =>
-    Object.entries(scenarios),
-  ),
-);
+async function loadScenariosByName(): Promise<Map<string, Scenario>> {
+  const files = await Promise.all(
+    Object.values(fileLoaders).map(loadFile => loadFile()),
+  );
+  return new Map(files.flatMap(scenarios => Object.entries(scenarios)));
+}
 
-export const SCENARIO_NAMES = [...scenariosByName.keys()];
+export async function listScenarioNames(): Promise<string[]> {
+  return [...(await loadScenariosByName()).keys()];
+}
 
-export function getScenario(name: string): Scenario {
-  const scenario = scenariosByName.get(name);
+export async function loadScenario(name: string): Promise<Scenario> {
+  const scenario = (await loadScenariosByName()).get(name);
   if (!scenario) {
     throw new Error(`No scenario has the name "${name}"`);
   }
