@@ -3,7 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ScoreId } from '../types/species';
 
 export type AboutPage =
-  'score' | 'disclaimers' | 'privacy' | 'terms' | 'sources';
+  'score' | 'disclaimers' | 'privacy' | 'terms' | 'sources' | 'licenses';
 
 /** The action that Paywall completes after a purchase. */
 export type PaywallIntent =

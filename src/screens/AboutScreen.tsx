@@ -1,14 +1,19 @@
-import type { JSX } from 'react';
+import { lazy, Suspense, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import CreditList from '../components/about/CreditList';
 import PageIntro from '../components/about/PageIntro';
 import ScoreGuide from '../components/about/ScoreGuide';
 import TopicList from '../components/about/TopicList';
 import ScreenLayout from '../components/common/ScreenLayout';
+import Spinner from '../components/common/Spinner';
 import StackHeader from '../components/common/StackHeader';
 import { useAppDispatch } from '../hooks/useAppStore';
 import type { RootScreenProps } from '../navigation/routes';
 import { openUrl } from '../store/thunks/links';
+
+const LicenseList = lazy(() => import('../components/about/LicenseList'));
 
 const PAGE_TOPIC_IDS = {
   disclaimers: ['law', 'sunTimes', 'safety', 'estimates', 'solunar'],
@@ -35,33 +40,53 @@ export default function AboutScreen({
 }: RootScreenProps<'About'>): JSX.Element {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const insets = useSafeAreaInsets();
   const { page } = route.params;
 
-  function renderContent(): JSX.Element {
-    switch (page) {
-      case 'score':
-        return <ScoreGuide />;
-      case 'sources':
-        return <CreditList onOpenUrl={url => void dispatch(openUrl(url))} />;
-      default:
-        return <TopicList topicIds={PAGE_TOPIC_IDS[page]} />;
-    }
+  const header = (
+    <StackHeader
+      title={t(`about.${page}.title`)}
+      onBack={() => navigation.goBack()}
+    />
+  );
+  const intro = (
+    <PageIntro
+      headline={t(`about.${page}.headline`)}
+      summary={t(`about.${page}.summary`)}
+    />
+  );
+
+  function renderPage(content: JSX.Element): JSX.Element {
+    return (
+      <ScreenLayout header={header}>
+        {intro}
+        {content}
+      </ScreenLayout>
+    );
   }
 
-  return (
-    <ScreenLayout
-      header={
-        <StackHeader
-          title={t(`about.${page}.title`)}
-          onBack={() => navigation.goBack()}
-        />
-      }
-    >
-      <PageIntro
-        headline={t(`about.${page}.headline`)}
-        summary={t(`about.${page}.summary`)}
-      />
-      {renderContent()}
-    </ScreenLayout>
-  );
+  switch (page) {
+    case 'score':
+      return renderPage(<ScoreGuide />);
+    case 'sources':
+      return renderPage(
+        <CreditList onOpenUrl={url => void dispatch(openUrl(url))} />,
+      );
+    case 'licenses':
+      // A virtualized list cannot be inside the scroll view of `ScreenLayout`.
+      return (
+        <View style={[styles.screen, { paddingTop: insets.top }]}>
+          {header}
+          <Suspense fallback={<Spinner label={t('about.licenses.loading')} />}>
+            <LicenseList intro={intro} />
+          </Suspense>
+        </View>
+      );
+    default:
+      return renderPage(<TopicList topicIds={PAGE_TOPIC_IDS[page]} />);
+  }
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+});

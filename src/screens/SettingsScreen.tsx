@@ -23,6 +23,7 @@ const ABOUT_ROWS = [
   { page: 'privacy', icon: 'shield-lock-outline' },
   { page: 'terms', icon: 'file-document-outline' },
   { page: 'sources', icon: 'database-outline' },
+  { page: 'licenses', icon: 'license' },
 ] as const;
 
 export default function SettingsScreen({

@@ -6,13 +6,16 @@ function openSettings({ t, pressControl }: ScenarioContext): Promise<void> {
   return pressControl(t('common.screen.settings'));
 }
 
+async function openAboutPage(
+  context: ScenarioContext,
+  page: AboutPage,
+): Promise<void> {
+  await openSettings(context);
+  await context.pressControl(context.t(`about.${page}.title`));
+}
+
 function buildAboutScenario(page: AboutPage): Scenario {
-  return {
-    async runSteps(context) {
-      await openSettings(context);
-      await context.pressControl(context.t(`about.${page}.title`));
-    },
-  };
+  return { runSteps: context => openAboutPage(context, page) };
 }
 
 export const scenarios: Scenarios = {
@@ -42,4 +45,11 @@ export const scenarios: Scenarios = {
   'about-privacy': buildAboutScenario('privacy'),
   'about-terms': buildAboutScenario('terms'),
   'about-sources': buildAboutScenario('sources'),
+  'about-licenses': buildAboutScenario('licenses'),
+  'about-license-text': {
+    async runSteps(context) {
+      await openAboutPage(context, 'licenses');
+      await context.pressControl('@babel/code-frame');
+    },
+  },
 };

@@ -51,6 +51,28 @@ test.each([
   expect(device.getState().openedUrls).toEqual([expectedUrl]);
 });
 
+describe('Licences', () => {
+  const LIBRARY_LABEL = '@babel/code-frame, MIT';
+  const LICENSE_TEXT = /^Permission is hereby granted/;
+
+  test('shows the text of a library on a press', async () => {
+    await openPageOffline('Licences');
+
+    await pressControl(LIBRARY_LABEL);
+
+    expect(screen.getByText(LICENSE_TEXT)).toBeOnTheScreen();
+  });
+
+  test('hides the text on a second press', async () => {
+    await openPageOffline('Licences');
+    await pressControl(LIBRARY_LABEL);
+
+    await pressControl(LIBRARY_LABEL);
+
+    expect(screen.queryByText(LICENSE_TEXT)).not.toBeOnTheScreen();
+  });
+});
+
 test('returns to Settings', async () => {
   await openPageOffline('Terms');
 
