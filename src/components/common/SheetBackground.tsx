@@ -13,7 +13,8 @@ export default function SheetBackground({
 
 const styles = StyleSheet.create({
   background: {
-    borderRadius: radii.sheet,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
     pointerEvents: 'none',
   },
