@@ -1,4 +1,5 @@
 import type { JSX } from 'react';
+import { StyleSheet } from 'react-native';
 import AppText from './AppText';
 import Button from './Button';
 import Sheet from './Sheet';
@@ -24,7 +25,9 @@ export default function ConfirmSheet({
 }: ConfirmSheetProps): JSX.Element {
   return (
     <Sheet title={title} onClose={onCancel}>
-      <AppText color="textSubtle">{message}</AppText>
+      <AppText color="textSubtle" style={styles.message}>
+        {message}
+      </AppText>
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'destructive' : 'primary'}
@@ -34,3 +37,7 @@ export default function ConfirmSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  message: { marginBottom: 8 },
+});

@@ -37,7 +37,7 @@ export default function SubscriptionCard({
               {description}
             </AppText>
           </View>
-          <AppText variant="headline" color="accent">
+          <AppText variant="headline" color="sun">
             {actionLabel}
           </AppText>
         </View>
