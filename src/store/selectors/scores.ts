@@ -10,7 +10,7 @@ import type { RootState } from '../types';
 import { selectForecast } from './forecasts';
 
 // `forecast` is the first key, so the results are released when it is replaced.
-const getMemoizedDayForecast = weakMapMemoize(
+export const getMemoizedDayForecast = weakMapMemoize(
   (
     forecast: ForecastCache,
     location: Location,
