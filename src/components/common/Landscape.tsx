@@ -25,7 +25,11 @@ export default memo(function Landscape({
       aria-hidden
       style={[styles.sky, { backgroundColor: palette.stops[0].color }]}
     >
-      <View style={{ height: gradientHeight ?? '100%' }}>
+      <View
+        style={
+          gradientHeight ? { height: gradientHeight } : styles.fullGradient
+        }
+      >
         <GradientFill stops={palette.stops} direction="vertical" />
       </View>
       {skyState === 'night' && (
@@ -66,6 +70,8 @@ const styles = StyleSheet.create({
     left: 0,
     justifyContent: 'flex-end',
   },
+  // The margin keeps the bright stop above the ridges of a short landscape.
+  fullGradient: { flex: 1, marginBottom: 36 },
   horizon: {
     position: 'absolute',
     bottom: -2,
