@@ -9,8 +9,6 @@ import { interpolateClamped } from '../../utils/math';
 import AppText from '../common/AppText';
 import ScoreRing from '../common/ScoreRing';
 
-const HORIZON_HEIGHT = 98;
-
 interface HeroLayoutProps {
   score: number | null;
   /** The text in the ring when `score` is null. */
@@ -29,8 +27,11 @@ export default function HeroLayout({
   const ringSize = Math.round(
     interpolateClamped(width, [320, 430], [116, 164]),
   );
+  const horizonHeight = Math.round(
+    interpolateClamped(width, [390, 430], [98, 112]),
+  );
   return (
-    <View style={styles.hero}>
+    <View style={[styles.hero, { marginBottom: horizonHeight }]}>
       <View style={styles.disc}>
         <ScoreRing
           score={score}
@@ -61,7 +62,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 14,
     marginTop: 2,
-    marginBottom: HORIZON_HEIGHT,
     paddingHorizontal: spacing.screen,
   },
   disc: {
