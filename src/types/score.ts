@@ -124,14 +124,3 @@ export interface MoonlightHour {
   brightness: number;
   level: MoonlightLevel;
 }
-
-export interface NightSit {
-  /** From the end of the evening range to the start of the next morning range. */
-  range: TimeRange;
-  /** Null when no run of 60 min is good enough. */
-  window: SitWindow | null;
-  /** One entry per weather hour that overlaps `range`. */
-  moonlightHours: MoonlightHour[];
-  /** The level of the mean brightness during `window`, or during `range` without one. */
-  moonlightLevel: MoonlightLevel;
-}

@@ -22,7 +22,7 @@ interface StepperProps {
   variant: keyof typeof VARIANTS;
   value: number;
   /** What VoiceOver speaks after a button has changed `value`. */
-  valueText?: string;
+  valueText: string;
   range: { min: number; max: number; step: number };
   onChange: (value: number) => void;
   decrementLabel: string;
@@ -44,7 +44,7 @@ export default function Stepper({
   const { haptics } = useUiServices();
   const { decrementIcon, incrementIcon, background } = VARIANTS[variant];
   const [requestedValue, setRequestedValue] = useState<number | null>(null);
-  useAnnouncement(value === requestedValue ? (valueText ?? null) : null);
+  useAnnouncement(value === requestedValue ? valueText : null);
 
   function changeValue(delta: number): void {
     const nextValue = clampValue(value + delta, range.min, range.max);
