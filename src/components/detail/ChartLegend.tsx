@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ScoreChartGeometry } from '../../domain/chart/scoreChart';
 import { colors } from '../../theme/colors';
-import { spacing } from '../../theme/layout';
 import AppText from '../common/AppText';
 
 const ENTRIES = [
@@ -41,8 +40,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    columnGap: 14,
-    paddingHorizontal: spacing.card,
+    columnGap: 12,
+    paddingHorizontal: 6,
   },
   entry: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: 6 },
   swatch: { width: 11, height: 11, borderRadius: 3, borderWidth: 1 },

@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
   circle: { width: 76, height: 76, borderRadius: 38 },
   lines: { flex: 1, gap: 8 },
   line: { width: 96, height: 16, borderRadius: radii.badge },
-  card: { height: 308, borderRadius: radii.card },
+  card: { height: 318, borderRadius: radii.card },
   sectionTitle: {
     width: 220,
     height: 14,

@@ -1,20 +1,35 @@
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatEventLabel } from '../../domain/sunMoon/eventText';
 import type { SunRow } from '../../domain/sunMoon/sunRows';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 import { sunRowColors } from '../../theme/sunMoon';
+import { MAX_FONT_SCALE } from '../../theme/typography';
+import { interpolateClamped } from '../../utils/math';
 import AppText from '../common/AppText';
 import EventTime from './EventTime';
+
+/** Fits HH:MM at a font scale of 1. */
+const MIN_COLUMN_WIDTH = 54;
+
+interface SunTableRowProps extends SunRow {
+  columnWidth: number;
+}
 
 interface SunTableProps {
   caption: string;
   rows: readonly SunRow[];
 }
 
-function SunTableRow({ id, subtitle, dawn, dusk }: SunRow): JSX.Element {
+function SunTableRow({
+  id,
+  subtitle,
+  dawn,
+  dusk,
+  columnWidth,
+}: SunTableRowProps): JSX.Element {
   const { t } = useTranslation();
   const hasSharedNote = !dawn.time && !dusk.time && dawn.note === dusk.note;
   const label = [
@@ -46,7 +61,9 @@ function SunTableRow({ id, subtitle, dawn, dusk }: SunRow): JSX.Element {
               key={index}
               {...event}
               align="right"
-              style={[styles.cell, !event.time && styles.noteCell]}
+              style={
+                event.time ? { minWidth: columnWidth } : { width: columnWidth }
+              }
             />
           ))}
         </View>
@@ -60,6 +77,12 @@ export default function SunTable({
   rows,
 }: SunTableProps): JSX.Element {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  // Not `flexGrow`: on a phone it would stretch the columns' parent to the whole row.
+  const columnWidth = Math.max(
+    MIN_COLUMN_WIDTH * Math.min(fontScale, MAX_FONT_SCALE),
+    interpolateClamped(width, [320, 430], [MIN_COLUMN_WIDTH, 68]),
+  );
   return (
     <View>
       <View style={styles.row}>
@@ -74,7 +97,7 @@ export default function SunTable({
               variant="overline"
               color="textCaption"
               align="right"
-              style={styles.cell}
+              style={{ minWidth: columnWidth }}
             >
               {title}
             </AppText>
@@ -82,7 +105,7 @@ export default function SunTable({
         </View>
       </View>
       {rows.map(row => (
-        <SunTableRow key={row.id} {...row} />
+        <SunTableRow key={row.id} {...row} columnWidth={columnWidth} />
       ))}
     </View>
   );
@@ -110,13 +133,6 @@ const styles = StyleSheet.create({
     height: 10,
     borderRadius: 5,
   },
-  cells: {
-    minWidth: '42%',
-    flexDirection: 'row',
-    alignItems: 'baseline',
-    gap: 12,
-  },
-  cell: { flexGrow: 1, minWidth: 54 },
-  noteCell: { maxWidth: 68 },
+  cells: { flexDirection: 'row', alignItems: 'baseline', gap: 12 },
   sharedCell: { maxWidth: '42%' },
 });

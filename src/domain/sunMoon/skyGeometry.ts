@@ -9,7 +9,8 @@ import { convertTimeToX, type TimeAxis } from '../chart/hourAxis';
 // Distances in points from the chart's top edge
 export const HORIZON_Y = 124;
 export const PLOT_HEIGHT = 156;
-const HIGHEST_PATH_Y = 30;
+/** Keeps the markers of the sun and the moon below the countdown. */
+const HIGHEST_PATH_Y = 40;
 
 const MAX_MOON_DECLINATION_DEG = 29;
 

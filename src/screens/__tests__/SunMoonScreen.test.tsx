@@ -14,6 +14,7 @@ import {
   pressControl,
   renderApp,
 } from '../../../test/renderApp';
+import { MAX_FONT_SCALE } from '../../theme/typography';
 import type { Location } from '../../types/location';
 
 async function openSunMoon(setup?: DeviceSetup): Promise<FakeDevice> {
@@ -89,6 +90,18 @@ describe('states', () => {
         'Legal night ends: 06:35, Legal night starts: 19:42',
       ),
     ).toBeOnTheScreen();
+  });
+
+  test('gives a time and its column title one explicit width', async () => {
+    // The font scale in Jest is 2.
+    const expectedStyle = { minWidth: 54 * MAX_FONT_SCALE };
+
+    await openSunMoon();
+
+    expect(screen.getByText('07:35')).toHaveStyle(expectedStyle);
+    expect(
+      screen.getByText('Dawn', { includeHiddenElements: true }),
+    ).toHaveStyle(expectedStyle);
   });
 
   test('says that solunar is not proven', async () => {

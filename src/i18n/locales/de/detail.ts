@@ -82,7 +82,7 @@ export const detail: Texts['detail'] = {
     minor: 'Nebenzeit',
     none: 'Keine Solunarzeit',
   },
-  limit: 'Werte reichen von 0 bis 100',
+  limit: 'Skala von 0 bis 100',
   legalNightEnd: 'Nachtjagdverbot bis\u00A0{{time}}',
   nightSit: {
     ended: 'Vorbei',
@@ -95,7 +95,7 @@ export const detail: Texts['detail'] = {
       bright: 'Helles Mondlicht',
     },
     moonlightFrom: '{{level}} ab {{time}}',
-    moonlightScale: 'Mondlicht nach Phase, Mondhöhe und Bewölkung.',
+    moonlightScale: 'Mondlicht nach Phase, Höhe und Wolken.',
     rules:
       'Die Nachtjagd ist regional verschieden geregelt. Prüfe, was bei dir gilt.',
   },

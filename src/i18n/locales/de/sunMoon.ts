@@ -35,7 +35,7 @@ export const sunMoon: Texts['sunMoon'] = {
   },
   shootingLight: 'Büchsenlicht',
   endsAndStarts: 'Ende und Beginn',
-  checkRules: 'Prüfe die örtlichen Regeln',
+  checkRules: 'Prüfe örtliche Regeln',
   missing: {
     sunUp: 'Sonne bleibt oben',
     sunDown: 'Sonne bleibt unten',
@@ -73,8 +73,8 @@ export const sunMoon: Texts['sunMoon'] = {
     },
     moonrise: 'Aufgang',
     moonset: 'Untergang',
-    noMoonrise: 'Kein Aufgang an diesem Tag',
-    noMoonset: 'Kein Untergang an diesem Tag',
+    noMoonrise: 'Kein Mondaufgang',
+    noMoonset: 'Kein Monduntergang',
     upAllDay: 'Ganztägig über dem Horizont',
     downAllDay: 'Ganztägig unter dem Horizont',
   },
@@ -89,5 +89,5 @@ export const sunMoon: Texts['sunMoon'] = {
     disclaimer:
       'Solunar ist ein Faktor unter mehreren und kein wissenschaftlich belegter Hinweis auf Aktivität.',
   },
-  offlineNote: 'Auf deinem Handy berechnet, auch ohne Empfang.',
+  offlineNote: 'Auf deinem Handy berechnet, auch\u00A0ohne\u00A0Empfang.',
 };
