@@ -1,6 +1,5 @@
 import { useDeferredValue, useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
-import DeferredContent from '../components/common/DeferredContent';
 import ScreenLayout from '../components/common/ScreenLayout';
 import SegmentedControl from '../components/common/SegmentedControl';
 import { formatWeekRange } from '../domain/week/formatWeek';
@@ -48,9 +47,7 @@ export default function WeekScreen(): JSX.Element {
       )}
       <StaleForecastNotice />
       {visibleView === 'days' ? <WeekDays /> : <WeekCompare />}
-      <DeferredContent>
-        <ScoreFooter />
-      </DeferredContent>
+      <ScoreFooter />
     </ScreenLayout>
   );
 }

@@ -4,7 +4,7 @@ interface DeferredContentProps {
   children: ReactNode;
 }
 
-/** Mounts the content below a screen's first view in an interruptible render after the first frame. */
+/** Mounts artwork, or content below a screen's first view, in an interruptible render after the first frame. */
 export default function DeferredContent({
   children,
 }: DeferredContentProps): ReactNode {

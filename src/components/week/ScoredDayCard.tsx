@@ -1,7 +1,7 @@
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatNumber } from '../../domain/format/formatNumber';
+import { formatShortTemperature } from '../../domain/format/formatWeather';
 import {
   formatDaySummary,
   listHazardNotes,
@@ -11,6 +11,7 @@ import { summarizeWeather } from '../../domain/week/summarizeWeather';
 import { getScoreColorName } from '../../theme/scoreColor';
 import type { DayForecast } from '../../types/score';
 import AppText from '../common/AppText';
+import DeferredContent from '../common/DeferredContent';
 import IconText from '../common/IconText';
 import ScoreRing from '../common/ScoreRing';
 import SpeciesPortrait from '../common/SpeciesPortrait';
@@ -19,6 +20,7 @@ import WeatherIcon from '../common/WeatherIcon';
 import DayCard, { DAY_RING_SIZE, type DayCardBaseProps } from './DayCard';
 import { useScaledWidth } from './useScaledWidth';
 
+const PORTRAIT_SIZE = 40;
 const WEATHER_COLUMN_WIDTH = 62;
 
 interface ScoredDayCardProps extends DayCardBaseProps {
@@ -56,11 +58,15 @@ export default function ScoredDayCard({
       <View style={[styles.weather, { minWidth }]}>
         <WeatherIcon condition={condition} isNight={isPolarNight} />
         <AppText variant="caption" color="textCaption">
-          {`${formatNumber(t, maxTempC)}° / ${formatNumber(t, minTempC)}°`}
+          {`${formatShortTemperature(t, maxTempC)} / ${formatShortTemperature(t, minTempC)}`}
         </AppText>
       </View>
       <View style={[styles.species, isCompact && styles.compactSpecies]}>
-        <SpeciesPortrait speciesId={speciesId} size={40} />
+        <View style={styles.portrait}>
+          <DeferredContent>
+            <SpeciesPortrait speciesId={speciesId} size={PORTRAIT_SIZE} />
+          </DeferredContent>
+        </View>
         <View style={styles.speciesTexts}>
           {!isCompact && (
             <AppText variant="secondary" color="textSubtle" numberOfLines={1}>
@@ -86,5 +92,6 @@ const styles = StyleSheet.create({
     columnGap: 6,
   },
   compactSpecies: { flexWrap: 'wrap', justifyContent: 'center' },
+  portrait: { width: PORTRAIT_SIZE, height: PORTRAIT_SIZE },
   speciesTexts: { flexShrink: 1, minWidth: 28 },
 });

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import Button from '../../components/common/Button';
-import DeferredContent from '../../components/common/DeferredContent';
 import BestOfWeekMessage from '../../components/week/BestOfWeekMessage';
 import LoadingDayCard from '../../components/week/LoadingDayCard';
 import ScoredDayCard from '../../components/week/ScoredDayCard';
@@ -23,9 +22,6 @@ import {
   selectWeekForecasts,
 } from '../../store/selectors/week';
 import WeekRecommendation from './WeekRecommendation';
-
-/** Fills the smallest phone screen. */
-const FIRST_FRAME_CARD_COUNT = 3;
 
 /** Best of the week and the seven day cards. For a free user it is the locked preview. */
 export default memo(function WeekDays(): JSX.Element {
@@ -75,7 +71,6 @@ export default memo(function WeekDays(): JSX.Element {
     );
   }
 
-  const dayCards = dates.map(renderDayCard);
   return (
     <View style={styles.list}>
       {isPremium ? (
@@ -88,10 +83,7 @@ export default memo(function WeekDays(): JSX.Element {
           <Button label={t('week.locked.upgrade')} onPress={openPaywall} />
         </BestOfWeekMessage>
       )}
-      {dayCards.slice(0, FIRST_FRAME_CARD_COUNT)}
-      <DeferredContent>
-        {dayCards.slice(FIRST_FRAME_CARD_COUNT)}
-      </DeferredContent>
+      {dates.map(renderDayCard)}
     </View>
   );
 });
