@@ -10,10 +10,10 @@ const BRIGHTNESS_LEVELS = [
   { strokeWidth: 2, strokeOpacity: 0.55 },
 ];
 
-/** Fractions of the area. Quadratic residues scatter them without a visible pattern. */
+/** Fractions of the area. Quadratic residues scatter `y` without a visible pattern. */
 const STARS = Array.from({ length: STAR_COUNT }, (_, index) => ({
-  x: ((index * index * 37 + index * 11) % 97) / 97,
-  y: ((index * 29) % 47) / 47,
+  x: (index + 0.5) / STAR_COUNT,
+  y: ((index * index * 37 + index * 11) % 97) / 97,
   levelIndex: index % BRIGHTNESS_LEVELS.length,
 }));
 
