@@ -1,12 +1,13 @@
 import { memo, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { describeTown } from '../../../domain/map/describeTown';
 import { searchTowns } from '../../../domain/map/searchTowns';
+import { spacing } from '../../../theme/layout';
 import type { Coordinates } from '../../../types/location';
 import type { Town, TownData } from '../../../types/map';
-import Icon from '../../common/Icon';
+import AppText from '../../common/AppText';
 import ListCard from '../../common/ListCard';
-import ListRow from '../../common/ListRow';
 import Notice from '../../common/Notice';
 import Touchable from '../../common/Touchable';
 
@@ -36,11 +37,13 @@ function TownList({
       <Touchable
         key={index}
         aria-label={`${town.name}, ${subtitle}`}
+        style={styles.row}
         onPress={() => onSelect(town)}
       >
-        <ListRow title={town.name} subtitle={subtitle}>
-          <Icon name="map-marker-outline" size={22} />
-        </ListRow>
+        <AppText variant="headline">{town.name}</AppText>
+        <AppText variant="caption" color="textCaption">
+          {subtitle}
+        </AppText>
       </Touchable>
     );
   }
@@ -53,3 +56,7 @@ function TownList({
 }
 
 export default memo(TownList);
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.card, paddingVertical: 8 },
+});
