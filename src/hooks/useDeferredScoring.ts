@@ -2,7 +2,11 @@ import { useDeferredValue } from 'react';
 import { shallowEqual } from 'react-redux';
 import { selectAccessibleDates } from '../store/selectors/access';
 import { selectForecast } from '../store/selectors/forecasts';
-import { getMemoizedGeneralScore } from '../store/selectors/scores';
+import {
+  getMemoizedDayForecast,
+  getMemoizedGeneralScore,
+} from '../store/selectors/scores';
+import { selectVisibleLocation } from '../store/selectors/selection';
 import type { Location } from '../types/location';
 import type { DayScore } from '../types/score';
 import { useAppSelector } from './useAppStore';
@@ -30,12 +34,19 @@ export function useDeferredScoring(location: Location): DeferredScoring {
   const nightOffsetMin = useDeferredValue(
     useAppSelector(state => state.settings.nightOffsetMin),
   );
+  const isVisibleLocation = useDeferredValue(
+    useAppSelector(state => selectVisibleLocation(state).id === location.id),
+  );
 
   function scoreDate(date: string): DayScore | undefined {
-    return (
-      forecast &&
-      getMemoizedGeneralScore(forecast, location, date, nightOffsetMin)
-    );
+    if (!forecast) {
+      return undefined;
+    }
+    const inputs = [forecast, location, date, nightOffsetMin] as const;
+    // Week has already memoized all nine scores of the visible location.
+    return isVisibleLocation
+      ? getMemoizedDayForecast(...inputs)?.scores.general
+      : getMemoizedGeneralScore(...inputs);
   }
 
   return { accessibleDates, scoreDate };
