@@ -16,7 +16,7 @@ async function openMenu(context: ScenarioContext, name: string): Promise<void> {
   await context.pressControl(context.t('locations.menu.open', { name }));
 }
 
-async function openNewEditor(context: ScenarioContext): Promise<void> {
+async function openEmptyEditor(context: ScenarioContext): Promise<void> {
   await openList(context);
   await context.pressControl(context.t('locations.list.add'));
 }
@@ -30,7 +30,7 @@ async function enterQuery(
   context: ScenarioContext,
   query: string,
 ): Promise<void> {
-  await openNewEditor(context);
+  await openEmptyEditor(context);
   await context.typeText(context.t('locations.search.label'), query);
 }
 
@@ -75,7 +75,7 @@ export const scenarios: Scenarios = {
       await context.pressControl(context.t('locations.editor.save'));
     },
   },
-  'editor-new': { setup: PREMIUM_SETUP, runSteps: openNewEditor },
+  'editor-new': { setup: PREMIUM_SETUP, runSteps: openEmptyEditor },
   'editor-move': { runSteps: openEditor },
   'editor-search': {
     setup: PREMIUM_SETUP,
@@ -106,7 +106,7 @@ export const scenarios: Scenarios = {
   'editor-no-position': {
     setup: { ...PREMIUM_SETUP, countryCode: 'AT' },
     async runSteps(context) {
-      await openNewEditor(context);
+      await openEmptyEditor(context);
       await context.pressControl(context.t('locations.editor.save'));
     },
   },
@@ -117,7 +117,7 @@ export const scenarios: Scenarios = {
       position: { error: 'blocked' },
     },
     async runSteps(context) {
-      await openNewEditor(context);
+      await openEmptyEditor(context);
       await context.pressControl(context.t('locations.map.locate'));
     },
   },
