@@ -1,15 +1,21 @@
 import { listExpiredAlerts } from '../../domain/alerts/alertHistory';
 import { buildAlert, buildAlertRecord } from '../../domain/alerts/buildAlert';
 import { selectAlertCandidate } from '../selectors/alerts';
+import { selectIsForecastFresh } from '../selectors/forecasts';
 import { addSentAlert, removeSentAlert } from '../slices/sentAlerts';
 import type { AppThunk } from '../types';
 import { updateClock } from './clock';
 import { checkNotificationPermission } from './notificationPermission';
 import { saveState } from './persistence';
 
+/** Requires a fresh forecast, which confirms the date: a clock that is set forward deletes no record. */
 export function pruneSentAlerts(): AppThunk {
   return (dispatch, getState) => {
-    const { sentAlerts, clock } = getState();
+    const state = getState();
+    const { locations, sentAlerts, clock } = state;
+    if (!locations.some(location => selectIsForecastFresh(state, location))) {
+      return;
+    }
     for (const record of listExpiredAlerts({ sentAlerts, ...clock })) {
       dispatch(removeSentAlert(record));
     }

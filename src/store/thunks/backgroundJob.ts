@@ -48,12 +48,12 @@ export function runBackgroundJob(): AppThunk<Promise<void>> {
     }
 
     dispatch(updateClock());
-    dispatch(pruneSentAlerts());
     await runStep(checkEntitlement(), DEADLINES_MS.entitlement);
     await runStep(
       refreshForecasts(startTime + DEADLINES_MS.requestStart),
       DEADLINES_MS.refresh,
     );
+    dispatch(pruneSentAlerts());
     await runStep(sendDueAlert(), DEADLINES_MS.alert);
     await runStep(publishWidgetSnapshot(), DEADLINES_MS.widgets);
     await dispatch(saveState());
