@@ -59,6 +59,17 @@ describe.each([
   });
 });
 
+test('an app that stays open over midnight scores the new date offline', async () => {
+  const device = await renderApp(OFFLINE_SETUP);
+
+  await performAction(() =>
+    device.updateState({ now: Date.parse('2027-10-10T00:00+02:00') }),
+  );
+
+  expect(screen.getByText('Today · Sun 10 Oct')).toBeOnTheScreen();
+  expect(countScores()).toBe(SCORE_COUNT);
+});
+
 describe('the device zone changed', () => {
   function listWindowTimes(): unknown[] {
     return screen

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { buildDeviceState, HARZ, SOLLING } from '../../dev/sampleData';
 import { readStoredSlice } from '../../test/createTestStore';
-import { pressControl, renderApp } from '../../test/renderApp';
+import { openLocations, pressMenuItem } from '../../test/locationSteps';
+import { pressControl, renderApp, typeText } from '../../test/renderApp';
 
 test('a truncated list of locations opens Today with its complete entry', async () => {
   const text = JSON.stringify({ version: 1, data: [HARZ, SOLLING] });
@@ -54,7 +55,21 @@ describe('a full disk', () => {
     });
   });
 
-  test('loses nothing when a retry succeeds', async () => {
+  test('stores the unsaved change when a retry succeeds', async () => {
+    const device = await openLocations({ storageMode: 'writeFailure' });
+    await pressMenuItem(SOLLING.name, 'Rename or move');
+    await typeText('Name', 'Oak Hill');
+    await pressControl('Save');
+
+    device.updateState({ storageMode: 'available' });
+    await pressControl('Try again');
+
+    expect(readStoredSlice(device, 'locations')).toMatchObject([
+      { name: 'Oak Hill' },
+    ]);
+  });
+
+  test('stores the unsaved forecast when a retry succeeds', async () => {
     const device = await renderApp({ storageMode: 'writeFailure' });
     device.updateState({ storageMode: 'available' });
 

@@ -84,7 +84,7 @@ test('a response for a deleted location is dropped', async () => {
   await jest.advanceTimersByTimeAsync(1000);
 
   await store.dispatch(deleteLocation(HARZ.id));
-  await jest.advanceTimersByTimeAsync(10_000);
+  await jest.advanceTimersByTimeAsync(2 * SLOW_RESPONSE_MS);
 
   expect(selectForecast(store.getState(), HARZ)).toBeUndefined();
 });
@@ -96,9 +96,23 @@ test('a response for a moved location is dropped', async () => {
   device.updateState({ weatherMode: 'offline' });
 
   store.dispatch(editLocation(HARZ, { ...HARZ, lat: 48 }));
-  await jest.advanceTimersByTimeAsync(10_000);
+  await jest.advanceTimersByTimeAsync(2 * SLOW_RESPONSE_MS);
 
   expect(selectForecast(store.getState(), HARZ)).toBeUndefined();
+});
+
+test('a location that is moved during a request gets the forecast of its new position', async () => {
+  const { store } = await createTestStore({ weatherMode: 'slow' });
+  const movedLocation = { ...SOLLING, lat: 48 };
+
+  void store.dispatch(refreshForecast(SOLLING.id));
+  await jest.advanceTimersByTimeAsync(1000);
+  store.dispatch(editLocation(SOLLING, movedLocation));
+  await jest.advanceTimersByTimeAsync(2 * SLOW_RESPONSE_MS);
+
+  expect(selectForecast(store.getState(), movedLocation)).toEqual(
+    generateForecastCache(movedLocation, SAMPLE_NOW, 2),
+  );
 });
 
 test('a queued request for a deleted location is not sent', async () => {

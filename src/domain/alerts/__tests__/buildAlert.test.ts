@@ -1,4 +1,5 @@
 import { buildLocation } from '../../../../test/builders';
+import { SPECIAL_NAMES } from '../../../../test/specialNames';
 import { t, tGerman } from '../../../../test/translate';
 import type { Location } from '../../../types/location';
 import type { DayScore, SitWindow } from '../../../types/score';
@@ -106,7 +107,7 @@ test('is translated to German', () => {
   });
 });
 
-test.each(['{{score}}', '{{times}}', '$t(x)', '$&', '<b>&"', '🦌'.repeat(40)])(
+test.each([...SPECIAL_NAMES, '{{times}}'])(
   'keeps the location name %s unchanged',
   name => {
     const candidate = buildCandidate({ location: { name } });

@@ -1,5 +1,6 @@
 import { AppRegistry, NativeModules } from 'react-native';
 import { buildForecast, buildLocation } from '../../../../test/builders';
+import { SPECIAL_NAMES } from '../../../../test/specialNames';
 import {
   buildTestSnapshot,
   type SnapshotOptions,
@@ -117,7 +118,7 @@ test.each(['TodayWidget', 'ThreeDayWidget'])(
   },
 );
 
-test.each(['{{score}}', '$t(x)', '<b>&"', '🦌'.repeat(40)])(
+test.each(SPECIAL_NAMES)(
   'both widgets show the name %s unchanged',
   async name => {
     await publisher.publish(
