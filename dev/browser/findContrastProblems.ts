@@ -1,5 +1,7 @@
 import type { Page } from 'playwright-core';
 import {
+  listTextLines,
+  omitCoveredLines,
   sampleTextPixels,
   type Pixel,
   type TextSample,
@@ -7,7 +9,7 @@ import {
 
 const MIN_CONTRAST_RATIO = 4.5;
 /** A star or a grid line behind a text does not make it unreadable. */
-const IGNORED_PIXEL_SHARE = 0.1;
+const IGNORED_PIXEL_FRACTION = 0.1;
 const TRANSPARENT_TEXT_STYLE = `
   * { -webkit-text-fill-color: transparent !important }
   text, tspan { fill: transparent !important }`;
@@ -31,7 +33,7 @@ function computeContrastRatio({ pixels }: TextSample): number {
       return Math.max(ratio, 1 / ratio);
     })
     .sort((first, second) => first - second);
-  return ratios[Math.floor(IGNORED_PIXEL_SHARE * ratios.length)] ?? Infinity;
+  return ratios[Math.floor(IGNORED_PIXEL_FRACTION * ratios.length)] ?? Infinity;
 }
 
 /** Describes each text in the viewport whose contrast with the pixels behind it is below 4.5:1. */
@@ -44,7 +46,9 @@ export async function findContrastProblems(page: Page): Promise<string[]> {
     bytes => createImageBitmap(new Blob([bytes])),
     new Uint8Array(png),
   );
-  const samples = await page.evaluate(sampleTextPixels, image);
+  const lines = await page.evaluateHandle(listTextLines);
+  const uncoveredLines = await lines.evaluateHandle(omitCoveredLines);
+  const samples = await uncoveredLines.evaluate(sampleTextPixels, image);
   return samples
     .map(sample => ({ text: sample.text, ratio: computeContrastRatio(sample) }))
     .filter(({ ratio }) => ratio < MIN_CONTRAST_RATIO)
