@@ -5,10 +5,14 @@ import { pressControl, renderApp } from './renderApp';
 
 export const SEARCH_LABEL = 'Search a town or paste coordinates';
 
-export async function openLocations(setup?: DeviceSetup): Promise<FakeDevice> {
-  const device = await renderApp(setup);
+export async function navigateToLocations(): Promise<void> {
   await pressControl('Settings');
   await pressControl(/^Hunting grounds/);
+}
+
+export async function openLocations(setup?: DeviceSetup): Promise<FakeDevice> {
+  const device = await renderApp(setup);
+  await navigateToLocations();
   return device;
 }
 

@@ -1,15 +1,16 @@
 import { screen } from '@testing-library/react-native';
+import type { ReactTestInstance } from 'react-test-renderer';
 import { buildSubscription } from '../dev/fakes/createFakeBilling';
 import type {
   FakeDevice,
   FakeSubscription,
 } from '../dev/fakes/createFakeDevice';
-import { performAction, pressControl } from './renderApp';
+import { performAction } from './renderApp';
 
 export const BUY_YEARLY = 'Buy for €19.99 a year';
 export const TODAY_SUBTITLE = 'Today · Sat 9 Oct';
 
-export function queryPaywall() {
+export function queryPaywall(): ReactTestInstance | null {
   return screen.queryByText('Plan the whole week');
 }
 
@@ -20,12 +21,7 @@ export function listDayCardLabels(description: string): string[] {
     .map(card => card.props.accessibilityLabel);
 }
 
-export async function openLocations(): Promise<void> {
-  await pressControl('Settings');
-  await pressControl(/^Hunting grounds/);
-}
-
-/** Changes the subscription in the store, which tells the running app. */
+/** Sets the fake subscription, which emits an entitlement change to the running app. */
 export function setSubscriptionStatus(
   device: FakeDevice,
   status: FakeSubscription['status'],

@@ -5,7 +5,11 @@ import {
   type FakeDeviceState,
 } from '../dev/fakes/createFakeDevice';
 import { createFakeServices } from '../dev/fakes/createFakeServices';
-import { buildDeviceState, type DeviceSetup } from '../dev/sampleData';
+import {
+  buildDeviceState,
+  SAMPLE_NOW,
+  type DeviceSetup,
+} from '../dev/sampleData';
 import { registerApp } from '../src/registerApp';
 
 /** Runs the pending promises, and the timers that are due within `durationMs`. */
@@ -30,6 +34,13 @@ export async function renderOnDevice(device: FakeDevice): Promise<void> {
 
 export function renderApp(setup?: DeviceSetup): Promise<FakeDevice> {
   return startApp(buildDeviceState(setup));
+}
+
+/** Starts the app on a device whose storage has no key. */
+export function renderFreshInstall(
+  state: Partial<FakeDeviceState> = {},
+): Promise<FakeDevice> {
+  return startApp({ now: SAMPLE_NOW, ...state });
 }
 
 /** Terminates the app and starts it on a copy of `device` with `changes`. Returns that copy. */

@@ -8,7 +8,7 @@ import {
   type WordLayout,
 } from './measureLayout';
 
-/** A word's box is taller than its glyphs, so the boxes of adjacent lines may overlap by this share. */
+/** A word's box is taller than its glyphs, so the boxes of adjacent lines may overlap by this fraction. */
 const MAX_VERTICAL_OVERLAP = 0.6;
 
 function isTooSmall({ width, height, groupSize }: ControlLayout): boolean {

@@ -9,8 +9,8 @@ if (!rootElement) {
 
 // A wide window shows the control panel beside a phone-sized iframe of this same page.
 if (window.innerWidth >= MIN_PANEL_WINDOW_WIDTH) {
-  const { renderWorkbench } = await import('./panel/renderWorkbench');
-  renderWorkbench(rootElement);
+  const { renderPanelPage } = await import('./panel/renderPanelPage');
+  renderPanelPage(rootElement);
 } else {
   const { startApp } = await import('./startApp');
   await startApp(rootElement);

@@ -4,7 +4,7 @@ import type { Location } from '../types/location';
 /** Fills the tallest phone screen. */
 const INITIAL_ROW_COUNT = 9;
 
-/** Returns one screenful of `locations` in the first render, and all of them in a deferred one. */
+/** Returns the first `INITIAL_ROW_COUNT` of `locations` in the first render, and all of them in a deferred one. */
 export function useDeferredLocations(
   locations: readonly Location[],
 ): readonly Location[] {

@@ -4,7 +4,7 @@ import type { Plan } from '../types/billing';
 import { useAppDispatch } from './useAppStore';
 
 interface PlansState {
-  /** Null while the plans load, and empty when the store is unavailable. */
+  /** Null while the plans load, and empty when the request failed. */
   plans: Plan[] | null;
   reloadPlans: () => void;
 }

@@ -28,7 +28,7 @@ export default function RootStack(): JSX.Element {
           <Stack.Screen
             name="Detail"
             component={DetailScreen}
-            // From iOS 26 the back swipe starts anywhere, which would take over a drag on the chart.
+            // From iOS 26 the back swipe starts anywhere, which would intercept a drag on the chart.
             options={{ fullScreenGestureEnabled: false }}
           />
           <Stack.Screen name="Settings" component={SettingsScreen} />

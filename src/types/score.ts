@@ -8,7 +8,7 @@ export interface HourlyWeather extends WeatherValues {
   time: number;
 }
 
-/** The values behind each factor's points, unrounded and in fixed units. */
+/** The inputs of each factor's points, unrounded and in fixed units. */
 export interface FactorRawValues {
   /** The nearest sun event; `offsetMin` is negative before it. Null in polar day and polar night. */
   twilight: { event: 'sunrise' | 'sunset'; offsetMin: number } | null;

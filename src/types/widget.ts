@@ -50,6 +50,6 @@ export interface WidgetEntry extends Record<WidgetSize, WidgetContent> {
 }
 
 export interface WidgetSnapshot {
-  /** Ascending by `start`. The last entry has no date and no score, so it never becomes wrong. */
+  /** Ascending by `start`. The last entry has no date and no score, so it never expires. */
   entries: WidgetEntry[];
 }

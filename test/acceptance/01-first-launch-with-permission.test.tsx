@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import type { FakeDevice } from '../../dev/fakes/createFakeDevice';
 import { readStoredSlice } from '../createTestStore';
-import { renderFreshInstall } from '../freshInstall';
-import { pressControl, restartApp } from '../renderApp';
+import { pressControl, renderFreshInstall, restartApp } from '../renderApp';
 import { countScores, SCORE_COUNT } from '../todayScreen';
 
 const POSITION = { lat: 51.31, lon: 9.48 };

@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import type { FakeDevice } from '../../dev/fakes/createFakeDevice';
 import { readStoredSlice } from '../createTestStore';
-import { renderFreshInstall } from '../freshInstall';
-import { pressControl, typeText } from '../renderApp';
+import { pressControl, renderFreshInstall, typeText } from '../renderApp';
 import { countScores, SCORE_COUNT } from '../todayScreen';
 
 async function denyPermission(): Promise<FakeDevice> {

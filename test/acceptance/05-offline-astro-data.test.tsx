@@ -30,13 +30,13 @@ test('shows the moon phase offline without a forecast', () => {
 });
 
 test('shows the solunar periods offline without a forecast', () => {
-  for (const period of [
+  for (const expectedPeriod of [
     '07:42–09:42',
     '20:04–22:04',
     '00:02–01:02',
     '16:04–17:04',
   ]) {
-    expect(screen.getByText(period)).toBeOnTheScreen();
+    expect(screen.getByText(expectedPeriod)).toBeOnTheScreen();
   }
 });
 

@@ -5,15 +5,15 @@ import {
   SAMPLE_NOW,
   SOLLING,
 } from '../../dev/sampleData';
+import { navigateToLocations } from '../locationSteps';
 import {
   listDayCardLabels,
-  openLocations,
   queryPaywall,
   TODAY_SUBTITLE,
 } from '../premiumFlows';
 import { performAction, pressControl, renderApp } from '../renderApp';
 
-/** A former subscriber, whose storage still holds a week of weather for two locations. */
+/** A former subscriber, whose storage still holds a week of forecasts for two locations. */
 const EXPIRED_SETUP = {
   locations: [SOLLING, HARZ],
   forecasts: [SOLLING, HARZ].map(location =>
@@ -31,7 +31,7 @@ test('the Week tab opens Paywall', async () => {
 
 test('adding a second location opens Paywall', async () => {
   await renderApp();
-  await openLocations();
+  await navigateToLocations();
 
   await pressControl('Add a hunting ground');
 
@@ -76,7 +76,7 @@ test.each([
   ['a locked location', { locationId: HARZ.id, date: '2027-10-09' }],
 ])(
   'an alert about %s opens today at the default location',
-  async (_title, target) => {
+  async (_description, target) => {
     const device = await renderApp(EXPIRED_SETUP);
     await pressControl('Settings');
 

@@ -1,6 +1,7 @@
 import { PRODUCT_IDS } from '../../src/data/products';
 import { readStoredSlice } from '../createTestStore';
-import { listDayCardLabels, openLocations } from '../premiumFlows';
+import { navigateToLocations } from '../locationSteps';
+import { listDayCardLabels } from '../premiumFlows';
 import { pressControl, renderApp, typeText } from '../renderApp';
 
 async function buyMonthlyPlan(): Promise<void> {
@@ -31,7 +32,7 @@ test('Week fills at once, although the cache of the free tier is under 1 h old',
 
 test('a second location can be added right after the purchase', async () => {
   const device = await renderApp();
-  await openLocations();
+  await navigateToLocations();
   await pressControl('Add a hunting ground');
 
   await buyMonthlyPlan();

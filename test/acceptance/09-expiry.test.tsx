@@ -4,9 +4,9 @@ import { HARZ, SAMPLE_NOW, SOLLING } from '../../dev/sampleData';
 import type { Alert } from '../../src/types/alert';
 import { MS_PER_DAY } from '../../src/utils/calendar';
 import { readStoredSlice } from '../createTestStore';
+import { navigateToLocations } from '../locationSteps';
 import {
   listDayCardLabels,
-  openLocations,
   setSubscriptionStatus,
   TODAY_SUBTITLE,
 } from '../premiumFlows';
@@ -18,9 +18,9 @@ import {
 } from '../renderApp';
 
 const PREMIUM_SETUP = { isPremium: true, locations: [SOLLING, HARZ] };
-const AFTER_EXPIRY = SAMPLE_NOW + 366 * MS_PER_DAY;
+const TIME_AFTER_EXPIRY = SAMPLE_NOW + 366 * MS_PER_DAY;
 
-function buildAlert(date: string): Alert {
+function buildDeliveredAlert(date: string): Alert {
   return {
     id: date,
     locationId: SOLLING.id,
@@ -38,7 +38,7 @@ test('after a restart, the second location is locked but still listed', async ()
   await restartApp(device, {
     subscription: buildSubscription('expired', SAMPLE_NOW),
   });
-  await openLocations();
+  await navigateToLocations();
 
   expect(screen.getByLabelText(/^Harz Edge, .*Locked$/)).toBeOnTheScreen();
 });
@@ -46,7 +46,7 @@ test('after a restart, the second location is locked but still listed', async ()
 test('a new subscription unlocks the second location again', async () => {
   const device = await renderApp(PREMIUM_SETUP);
   await setSubscriptionStatus(device, 'expired');
-  await openLocations();
+  await navigateToLocations();
 
   await setSubscriptionStatus(device, 'active');
 
@@ -86,10 +86,10 @@ describe('an expiry while the app is open', () => {
 });
 
 test('an expiry cancels the alerts about future dates', async () => {
-  const alertAboutToday = buildAlert('2027-10-09');
+  const alertAboutToday = buildDeliveredAlert('2027-10-09');
   const device = await renderApp({
     ...PREMIUM_SETUP,
-    deliveredAlerts: [alertAboutToday, buildAlert('2027-10-11')],
+    deliveredAlerts: [alertAboutToday, buildDeliveredAlert('2027-10-11')],
   });
 
   await setSubscriptionStatus(device, 'expired');
@@ -97,7 +97,7 @@ test('an expiry cancels the alerts about future dates', async () => {
   expect(device.getState().deliveredAlerts).toEqual([alertAboutToday]);
 });
 
-test('a lapse without a store event ends premium on the first tick after expiresAt', async () => {
+test('an expiry without a store event ends premium on the first tick after expiresAt', async () => {
   const device = await renderApp({
     ...PREMIUM_SETUP,
     billingMode: 'unavailable',
@@ -105,7 +105,7 @@ test('a lapse without a store event ends premium on the first tick after expires
   });
   device.updateState({ billingMode: 'available' });
 
-  await performAction(() => device.updateState({ now: AFTER_EXPIRY }));
+  await performAction(() => device.updateState({ now: TIME_AFTER_EXPIRY }));
 
   expect(readStoredSlice(device, 'entitlement').premium).toBe(false);
 });
@@ -114,7 +114,10 @@ test('an unreachable store keeps premium across a restart, even past expiresAt',
   const device = await renderApp();
   await setSubscriptionStatus(device, 'active');
 
-  await restartApp(device, { billingMode: 'unavailable', now: AFTER_EXPIRY });
+  await restartApp(device, {
+    billingMode: 'unavailable',
+    now: TIME_AFTER_EXPIRY,
+  });
   await pressControl('Week');
 
   expect(listDayCardLabels('Score')).toHaveLength(7);

@@ -1,4 +1,4 @@
-import type { Browser, Page } from 'playwright-core';
+import type { Browser, FrameLocator, Page } from 'playwright-core';
 import { launchChromium } from '../../dev/browser/launchChromium';
 import {
   createPhonePage,
@@ -36,6 +36,15 @@ export async function openScenarioPage(
   const page = await createPage(options);
   await openScenario(page, PREVIEW_URL, { scenario });
   return page;
+}
+
+/** Opens a window that is wide enough for the control panel. `app` is the iframe beside it. */
+export async function openPanelPage(
+  query = '',
+): Promise<{ page: Page; app: FrameLocator }> {
+  const page = await createPage({ viewport: { width: 1280, height: 900 } });
+  await page.goto(PREVIEW_URL + query);
+  return { page, app: page.frameLocator('iframe') };
 }
 
 /** Drags one finger from `start` to `end`, in CSS pixels. */

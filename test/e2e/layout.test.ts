@@ -5,7 +5,7 @@ import { openScenario, waitUntilIdle } from '../../dev/browser/openScenario';
 import { createPage, PREVIEW_URL } from './browser';
 
 const SCENARIO_DIRECTORY = resolve(__dirname, '../../dev/preview/scenarios');
-const AREA_TIMEOUT_MS = 600_000;
+const SCENARIO_FILE_TIMEOUT_MS = 600_000;
 
 const scenarioFiles = readdirSync(SCENARIO_DIRECTORY).filter(fileName =>
   fileName.endsWith('.scenarios.ts'),
@@ -34,7 +34,7 @@ test.each(scenarioFiles)(
 
     expect(problems).toEqual([]);
   },
-  AREA_TIMEOUT_MS,
+  SCENARIO_FILE_TIMEOUT_MS,
 );
 
 test.each([

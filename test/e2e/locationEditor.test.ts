@@ -21,7 +21,7 @@ async function dragMap(page: Page, distanceY: number): Promise<void> {
 }
 
 /** Lifts one finger while the other still moves, as on a real screen. */
-async function pinchMapOpen(page: Page): Promise<void> {
+async function zoomMapByPinch(page: Page): Promise<void> {
   const { x, y } = await findMapCenter(page);
   const session = await page.context().newCDPSession(page);
   for (let offset = 30; offset <= 110; offset += 5) {
@@ -101,7 +101,7 @@ test('dragging the map does not drag the sheet', async () => {
 
 test('a pinch zooms in and leaves the position unchanged', async () => {
   const page = await openScenarioPage('editor-move');
-  await pinchMapOpen(page);
+  await zoomMapByPinch(page);
   await page.getByText('2 km', { exact: true }).first().waitFor();
   expect(await page.getByLabel('Longitude').inputValue()).toBe('9.58');
 });

@@ -1,48 +1,41 @@
-import { createPage, PREVIEW_URL } from './browser';
+import type { FrameLocator } from 'playwright-core';
+import { openPanelPage } from './browser';
 
-async function openWorkbench() {
-  const page = await createPage({ viewport: { width: 1280, height: 900 } });
-  await page.goto(PREVIEW_URL);
-  return { page, app: page.frameLocator('iframe') };
-}
-
-async function finishOnboarding({
-  app,
-}: Awaited<ReturnType<typeof openWorkbench>>) {
+async function finishOnboarding(app: FrameLocator): Promise<void> {
   await app.getByRole('button', { name: 'Continue' }).click();
   await app.getByRole('button', { name: 'Use my position' }).click();
 }
 
-test('the location from onboarding survives a reload', async () => {
-  const workbench = await openWorkbench();
-  const speciesRow = workbench.app.getByRole('button', {
+test('the location from onboarding persists across a reload', async () => {
+  const { page, app } = await openPanelPage();
+  const speciesRow = app.getByRole('button', {
     name: /^Roe deer.*Score/,
   });
-  await finishOnboarding(workbench);
+  await finishOnboarding(app);
   await speciesRow.waitFor();
 
-  await workbench.page.reload();
+  await page.reload();
 
   expect(await speciesRow.textContent()).toContain('Roe deer');
 });
 
 test('Reset returns to onboarding', async () => {
-  const workbench = await openWorkbench();
-  await finishOnboarding(workbench);
-  await workbench.app.getByText('Roe deer').waitFor();
+  const { page, app } = await openPanelPage();
+  await finishOnboarding(app);
+  await app.getByText('Roe deer').waitFor();
 
-  await workbench.page.getByRole('button', { name: 'Reset' }).click();
+  await page.getByRole('button', { name: 'Reset' }).click();
 
-  expect(
-    await workbench.app.getByRole('button', { name: 'Continue' }).isEnabled(),
-  ).toBe(true);
+  expect(await app.getByRole('button', { name: 'Continue' }).isEnabled()).toBe(
+    true,
+  );
 });
 
 test('the panel sets the location permission', async () => {
-  const workbench = await openWorkbench();
-  await workbench.page.getByLabel('Position').selectOption('denied');
+  const { page, app } = await openPanelPage();
+  await page.getByLabel('Position').selectOption('denied');
 
-  await finishOnboarding(workbench);
+  await finishOnboarding(app);
 
-  expect(await workbench.app.getByLabel('Latitude').inputValue()).toBe('');
+  expect(await app.getByLabel('Latitude').inputValue()).toBe('');
 });

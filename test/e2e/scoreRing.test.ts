@@ -6,7 +6,7 @@ import {
 import { createPage, PREVIEW_URL } from './browser';
 
 const SCORE = 88;
-const SWEEP_DURATION_MS = 600;
+const ANIMATION_DURATION_MS = 600;
 
 /** The page's timers and animation frames run only during `page.clock.runFor`. */
 async function openWithPausedClock(options?: PhoneOptions): Promise<Page> {
@@ -25,22 +25,22 @@ async function getFilledPercent(page: Page): Promise<number> {
   return 100 * (1 - offset / length);
 }
 
-test('the ring is partly filled during its sweep', async () => {
+test('the ring is partly filled during its animation', async () => {
   const page = await openWithPausedClock();
-  await page.clock.runFor(SWEEP_DURATION_MS / 4);
+  await page.clock.runFor(ANIMATION_DURATION_MS / 4);
   const filledPercent = await getFilledPercent(page);
   expect(filledPercent).toBeGreaterThan(10);
   expect(filledPercent).toBeLessThan(SCORE - 10);
 });
 
-test('the sweep ends at the score', async () => {
+test('the animation ends at the score', async () => {
   const page = await openWithPausedClock();
-  await page.clock.runFor(SWEEP_DURATION_MS + 100);
+  await page.clock.runFor(ANIMATION_DURATION_MS + 100);
   expect(await getFilledPercent(page)).toBeCloseTo(SCORE);
 });
 
-test('reduced motion skips the sweep', async () => {
+test('reduced motion skips the animation', async () => {
   const page = await openWithPausedClock({ reducedMotion: 'reduce' });
-  await page.clock.runFor(SWEEP_DURATION_MS / 4);
+  await page.clock.runFor(ANIMATION_DURATION_MS / 4);
   expect(await getFilledPercent(page)).toBeCloseTo(SCORE);
 });

@@ -1,9 +1,7 @@
-import { createPage, PREVIEW_URL } from './browser';
+import { openPanelPage } from './browser';
 
-async function openWorkbench(scenario: string) {
-  const page = await createPage({ viewport: { width: 1280, height: 900 } });
-  await page.goto(`${PREVIEW_URL}?scenario=${scenario}`);
-  const app = page.frameLocator('iframe');
+async function openWidgetPreview(scenario: string) {
+  const { page, app } = await openPanelPage(`?scenario=${scenario}`);
   await app.locator('body[data-ready]').waitFor();
   const widgets = page
     .getByRole('group', { name: 'Widgets' })
@@ -13,13 +11,13 @@ async function openWorkbench(scenario: string) {
 }
 
 test('the control panel shows three dates to a premium user', async () => {
-  const { mediumWidget } = await openWorkbench('today-premium');
+  const { mediumWidget } = await openWidgetPreview('today-premium');
 
   expect(await mediumWidget.textContent()).toMatch(/Sat 9.*Sun 10.*Mon 11/);
 });
 
 test('a tap on a widget opens Today', async () => {
-  const { app, smallWidget } = await openWorkbench('week-days');
+  const { app, smallWidget } = await openWidgetPreview('week-days');
 
   await smallWidget.click();
 

@@ -1,4 +1,4 @@
-.workbench {
+.panel-page {
   box-sizing: border-box;
   justify-content: center;
   align-items: center;

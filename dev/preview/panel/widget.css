@@ -1,5 +1,5 @@
 /* The sizes are those of the widgets on a phone that is 390 pt wide. */
-.workbench button.widget {
+.panel-page button.widget {
   display: flex;
   flex: none;
   flex-direction: column;

@@ -38,7 +38,7 @@ function buildHourStepScenario(
   stepCount: number,
 ): Scenario {
   return buildScenario('roe', {}, async ({ t, pressControl }) => {
-    for (let step = 0; step < stepCount; step += 1) {
+    for (let stepIndex = 0; stepIndex < stepCount; stepIndex += 1) {
       await pressControl(t(`detail.chart.${button}`));
     }
   });

@@ -14,7 +14,6 @@ import {
 import type { Scenario, Scenarios } from './types';
 
 const STALE_FETCH_TIME = SAMPLE_NOW - 2 * MS_PER_HOUR;
-const MAX_LOCATIONS = generateLocations(MAX_LOCATION_COUNT);
 
 function buildScenario(
   view: 'days' | 'compare',
@@ -70,6 +69,6 @@ export const scenarios: Scenarios = {
     ],
   }),
   'week-compare-20-locations': buildScenario('compare', {
-    locations: MAX_LOCATIONS,
+    locations: generateLocations(MAX_LOCATION_COUNT),
   }),
 };

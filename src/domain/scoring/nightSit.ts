@@ -27,7 +27,7 @@ export interface NightSit {
   /** From nautical dusk to the next nautical dawn. */
   range: TimeRange;
   isPolarNight: boolean;
-  /** Null in polar night, and when no run of 60 min is good enough. */
+  /** Null in polar night, and when `findSitWindow` finds none. */
   window: SitWindow | null;
   /** One entry per weather hour that overlaps `range`. */
   moonlightHours: MoonlightHour[];

@@ -10,7 +10,7 @@ export function findTopSpecies({
   );
 }
 
-/** Returns the date of the highest of `dayScores`, or null when there are not two to compare. */
+/** Returns the date of the highest of `dayScores`, or null for fewer than two. */
 export function findTopDate(dayScores: readonly DayScore[]): string | null {
   const [first, second] = [...dayScores].sort(compareDayScores);
   return first && second ? first.date : null;

@@ -32,7 +32,7 @@ function listDaylightHours({
   });
 }
 
-/** The earliest condition wins a tie. */
+/** Returns the earliest of equally frequent conditions. */
 function findMostFrequentCondition(
   conditions: readonly WeatherCondition[],
 ): WeatherCondition | null {
@@ -45,7 +45,7 @@ function findMostFrequentCondition(
   return sortedConditions[0] ?? null;
 }
 
-/** One hour of thunderstorm outranks two of precipitation, which outrank any number of dry hours. */
+/** In order of priority: a thunderstorm in any hour, precipitation in 2 hours, the most frequent condition. */
 function findMainCondition(
   hours: readonly HourlyWeather[],
 ): WeatherCondition | null {

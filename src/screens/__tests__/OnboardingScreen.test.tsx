@@ -3,11 +3,11 @@ import type {
   FakeDevice,
   FakeDeviceState,
 } from '../../../dev/fakes/createFakeDevice';
-import { renderFreshInstall } from '../../../test/freshInstall';
 import {
   advanceTimers,
   performAction,
   pressControl,
+  renderFreshInstall,
 } from '../../../test/renderApp';
 
 const TAGLINE = 'Know when the sit is worth it.';

@@ -10,9 +10,9 @@ import {
   type DeviceSetup,
 } from '../../../dev/sampleData';
 import { readStoredSlice } from '../../../test/createTestStore';
+import { navigateToLocations } from '../../../test/locationSteps';
 import {
   BUY_YEARLY,
-  openLocations,
   queryPaywall,
   setSubscriptionStatus,
 } from '../../../test/premiumFlows';
@@ -202,7 +202,7 @@ test('an approval behind the terms closes Paywall when the user returns', async 
 
 test('the chosen locked location becomes the default after a purchase', async () => {
   await renderApp({ locations: [SOLLING, HARZ] });
-  await openLocations();
+  await navigateToLocations();
   await pressControl('Options for Harz Edge');
   await pressControl('Set as default');
 

@@ -67,7 +67,7 @@ test.each([HARZ.name, 'Raccoon'])(
   },
 );
 
-test('a cell with an unsafe window says so', async () => {
+test('the label of a cell with an unsafe window names the hazards', async () => {
   await openCompare(createDevice({ weatherOverrides: { weather_code: 95 } }));
 
   expect(screen.getByLabelText(/^Harz Edge, Sunday/)).toHaveAccessibleName(
@@ -111,7 +111,7 @@ test('the row of a failed request offers a retry', async () => {
   expect(listRowScores(HARZ.name)).toHaveLength(7);
 });
 
-test('a stale row gives the age of its scores', async () => {
+test('a stale row shows its fetch time', async () => {
   const forecast = generateForecastCache(HARZ, SAMPLE_NOW - 2 * MS_PER_HOUR);
   await openCompare(
     createDevice({ forecasts: [forecast], weatherMode: 'offline' }),

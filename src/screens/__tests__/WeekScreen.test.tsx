@@ -174,7 +174,7 @@ describe('offline with two cached dates', () => {
     expect(screen.getAllByText('needs weather data')).toHaveLength(5);
   });
 
-  test('a notice gives the age of the scores', async () => {
+  test('a notice shows the fetch time', async () => {
     await openWeek(setup);
 
     expect(screen.getByText(/Scores as of 15:40/)).toBeOnTheScreen();

@@ -45,12 +45,12 @@ test('sends one alert when two runs overlap', async () => {
 });
 
 test('sends one alert for 80 at 08:00, a restart, and 82 at 14:00', async () => {
-  const first = await createTestStore(
+  const firstProcess = await createTestStore(
     buildAlertSetup({ now: Date.parse('2027-10-09T08:00+02:00') }),
   );
-  await first.store.dispatch(runBackgroundJob());
+  await firstProcess.store.dispatch(runBackgroundJob());
   const { device, store } = await createTestStore({
-    ...first.device.getState(),
+    ...firstProcess.device.getState(),
     now: Date.parse('2027-10-09T14:00+02:00'),
     weatherOverrides: buildWeatherForScore(82),
   });
@@ -102,7 +102,7 @@ test('does not alert a free user about tomorrow', async () => {
   expect(device.getState().deliveredAlerts).toEqual([]);
 });
 
-test('says "Saturday" in an alert that is sent on Friday', async () => {
+test('names Saturday in an alert that is sent on Friday', async () => {
   const { device, store } = await createTestStore(PREMIUM_ON_FRIDAY);
 
   await store.dispatch(runBackgroundJob());

@@ -3,8 +3,8 @@ import { setEntitlement } from '../slices/entitlement';
 import type { AppThunk } from '../types';
 
 /**
- * Stores `entitlement`. Each free one cancels the alerts about future dates, so the next check
- * repeats a cancellation that failed.
+ * Stores `entitlement`. Each call without `premium` cancels the alerts about future dates, so the
+ * next check repeats a cancellation that failed.
  */
 export function applyEntitlement(
   entitlement: Entitlement,
@@ -17,7 +17,7 @@ export function applyEntitlement(
   };
 }
 
-/** An unreachable store keeps the last entitlement, even past `expiresAt`. */
+/** A failed `getEntitlement` keeps the last entitlement, even past `expiresAt`. */
 export function checkEntitlement(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { billing }) => {
     const wasPremium = getState().entitlement.premium;

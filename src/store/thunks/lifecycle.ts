@@ -6,7 +6,7 @@ import { refreshExpiredForecasts, refreshForecasts } from './forecasts';
 import { checkNotificationPermission } from './notificationPermission';
 import { recordAppOpen } from './prompts';
 
-/** The stores send no event when a subscription lapses, so `expiresAt` triggers a check. */
+/** `Billing` emits no event when a subscription expires, so `expiresAt` triggers a check. */
 function isEntitlementCheckDue({ entitlement, clock }: RootState): boolean {
   const { premium, expiresAt } = entitlement;
   return premium && expiresAt !== null && Date.parse(expiresAt) <= clock.now;

@@ -10,7 +10,7 @@ import { applyEntitlement } from './entitlement';
 /** Resolves with null when premium was granted. */
 export type BillingThunk = AppThunk<Promise<BillingFailure | null>>;
 
-/** Resolves with no plans when the store is unavailable. */
+/** Resolves with no plans when `getPlans` rejects. */
 export function fetchPlans(): AppThunk<Promise<Plan[]>> {
   return (_dispatch, _getState, { billing }) =>
     billing.getPlans().then(sortPlans, () => []);

@@ -29,7 +29,7 @@ function findDateAndKind(dayScores: DayScore[], now = BEFORE_DAWN) {
   return bestOfWeek && [bestOfWeek.dayScore.date, bestOfWeek.window.kind];
 }
 
-test('takes the best window of the highest day', () => {
+test('returns the best window of the highest day', () => {
   const dayScores = [buildDayScore(SATURDAY, 80), buildDayScore(SUNDAY, 90)];
   expect(findDateAndKind(dayScores)).toEqual([SUNDAY, 'morning']);
 });
@@ -42,7 +42,7 @@ test('breaks a tie on the unclamped score', () => {
   ]);
 });
 
-test('takes the earlier of two equal days', () => {
+test('returns the earlier of two equal days', () => {
   const dayScores = [buildDayScore(SUNDAY, 90), buildDayScore(SATURDAY, 90)];
   expect(findDateAndKind(dayScores)).toEqual([SATURDAY, 'morning']);
 });

@@ -29,12 +29,15 @@ test.each<[string, string, Record<number, number>]>([
     'thunderstorm',
     { 9: RAIN, 10: RAIN, 11: THUNDERSTORM },
   ],
-])('a clear day with %s is "%s"', (_title, expectedCondition, codesByHour) => {
-  const dayForecast = buildDayForecast({
-    getWeather: hour => ({ weatherCode: codesByHour[hour] ?? CLEAR }),
-  });
-  expect(summarizeWeather(dayForecast).condition).toBe(expectedCondition);
-});
+])(
+  'a clear day with %s is "%s"',
+  (_description, expectedCondition, codesByHour) => {
+    const dayForecast = buildDayForecast({
+      getWeather: hour => ({ weatherCode: codesByHour[hour] ?? CLEAR }),
+    });
+    expect(summarizeWeather(dayForecast).condition).toBe(expectedCondition);
+  },
+);
 
 test('a day without weather codes has no condition', () => {
   const dayForecast = buildDayForecast({

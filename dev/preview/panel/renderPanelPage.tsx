@@ -3,7 +3,7 @@ import ControlPanel from './ControlPanel';
 import './panel.css';
 
 /** Shows the app in a phone-sized iframe, and a control panel for each device that the iframe starts. */
-export function renderWorkbench(rootElement: HTMLElement): void {
+export function renderPanelPage(rootElement: HTMLElement): void {
   const iframe = document.createElement('iframe');
   const panelElement = document.createElement('aside');
   const panelRoot = createRoot(panelElement);
@@ -16,6 +16,6 @@ export function renderWorkbench(rootElement: HTMLElement): void {
       panelRoot.render(<ControlPanel appWindow={iframe.contentWindow} />);
     }
   });
-  rootElement.className = 'workbench';
+  rootElement.className = 'panel-page';
   rootElement.append(iframe, panelElement);
 }
