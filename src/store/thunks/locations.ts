@@ -98,7 +98,8 @@ export function deleteLocation(locationId: string): AppThunk<Promise<void>> {
       return;
     }
     dispatch(removeLocation(locationId));
-    await Promise.all(
+    // A failed `cancel` leaves an alert whose press opens the default location.
+    await Promise.allSettled(
       sentAlerts
         .filter(alert => alert.locationId === locationId)
         .map(alert => notifier.cancel(getAlertId(alert))),

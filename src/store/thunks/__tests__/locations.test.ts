@@ -6,6 +6,7 @@ import {
   SAMPLE_NOW,
   SOLLING,
 } from '../../../../dev/sampleData';
+import { buildSentAlert } from '../../../../test/alertFixtures';
 import { createTestStore } from '../../../../test/createTestStore';
 import type { Location } from '../../../types/location';
 import { setDefaultLocation } from '../../slices/locations';
@@ -53,6 +54,18 @@ test('deleting a location drops its forecast', async () => {
   ]);
 });
 
+test('deleting a location resolves when the cancellation of its alert rejects', async () => {
+  const { services, store } = await createTestStore({
+    locations: [SOLLING, HARZ],
+    sentAlerts: [buildSentAlert('2027-10-09', { locationId: HARZ.id })],
+  });
+  services.notifier.cancel = () => Promise.reject(new Error('cancel failed'));
+
+  await expect(
+    store.dispatch(deleteLocation(HARZ.id)),
+  ).resolves.toBeUndefined();
+});
+
 test('moving a location drops its forecast', async () => {
   const store = await createOfflineStore([SOLLING]);
   store.dispatch(editLocation(SOLLING, SWEDEN));
@@ -84,10 +97,12 @@ test.each([
   [{ lat: 72, lon: -40 }, 'My hunting ground'],
 ])(
   'names the location at the device position %j %s',
-  async (position, name) => {
+  async (position, expectedName) => {
     const { store } = await createTestStore({ locations: [], position });
     await store.dispatch(createLocationAtPosition());
-    expect(store.getState().locations).toMatchObject([{ ...position, name }]);
+    expect(store.getState().locations).toMatchObject([
+      { ...position, name: expectedName },
+    ]);
   },
 );
 
