@@ -67,6 +67,7 @@ test.each([
     await page.getByText(`In ${town}`).waitFor({ state: 'detached' });
     await page.getByRole('button', { name: 'Save' }).click();
 
+    // The scenario starts with three locations.
     const newRow = page.getByRole('button', { name: /km \w+ of/ }).nth(3);
     expect(await newRow.textContent()).toMatch(expectedCaption);
   },

@@ -6,7 +6,7 @@ export type CoordinateError =
   | { kind: 'missingValue' }
   /** The text has more than one reading, such as `51,7,9` or `-9 W`. */
   | { kind: 'ambiguous' }
-  /** `O` stands beside a word of a language in which it means west, as in `40.4 Norte 3.7 O`. */
+  /** `O` occurs with a word of a language in which it means west, as in `40.4 Norte 3.7 O`. */
   | { kind: 'ambiguousDirection' }
   /** A hemisphere letter or a label contradicts the axis of its value. */
   | { kind: 'wrongAxis' }

@@ -70,7 +70,7 @@ function rankTowns(
   return ranking.map(({ town }) => town);
 }
 
-/** Starts at the latitude of `center`, so that the ranking fills with strong matches early. */
+/** Starts at the latitude of `center`, so that the ranking gets high-scoring matches early. */
 function listCells(
   mapData: TownData,
   query: Query,

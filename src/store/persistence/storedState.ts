@@ -6,7 +6,7 @@ import type { ForecastCache } from '../../types/weather';
 
 export const STORAGE_VERSION = 1;
 
-/** The slices that outlive the process. Each has one storage key. */
+/** The persisted slices. Each has one storage key. */
 export interface StoredState {
   locations: Location[];
   settings: Settings;

@@ -1,3 +1,4 @@
+import { SPECIAL_NAMES } from '../../../../test/specialNames';
 import { parseLocationName } from '../parseLocationName';
 
 test('trims the name', () => {
@@ -12,9 +13,6 @@ test('refuses 41 characters', () => {
   expect(parseLocationName('a'.repeat(41))).toEqual({ error: 'tooLong' });
 });
 
-test.each(['{{score}}', '$t(x)', '<b>&"', '🦌'.repeat(40)])(
-  'keeps %s unchanged',
-  name => {
-    expect(parseLocationName(name)).toEqual({ name });
-  },
-);
+test.each(SPECIAL_NAMES)('keeps %s unchanged', name => {
+  expect(parseLocationName(name)).toEqual({ name });
+});

@@ -5,7 +5,7 @@ import { buildForecast, buildWeatherHour } from '../../../../test/builders';
 import { DEFAULT_ENTITLEMENT, DEFAULT_SETTINGS } from '../../../data/defaults';
 import { readStoredState } from '../readStoredState';
 import { STORED_SLICE_NAMES } from '../storedState';
-// What users' phones hold in format version 1. Every later release must open it, so never edit it.
+// The released format version 1. Every later release must read it, so never edit it.
 import version1 from './storageVersion1.json';
 
 const VERSION_1_ENTRIES = Object.fromEntries(
@@ -32,7 +32,7 @@ function serializeData(data: unknown, version = 1) {
   return JSON.stringify({ version, data });
 }
 
-test('format version 1 opens whole', async () => {
+test('format version 1 is read without loss', async () => {
   expect(await readEntries(VERSION_1_ENTRIES)).toEqual({
     state: VERSION_1_STATE,
     backups: {},
@@ -134,7 +134,7 @@ test('an invalid setting leaves the other settings', async () => {
   });
 });
 
-test('any corruption of one key leaves the other slices whole', async () => {
+test('any corruption of one key leaves the other slices unchanged', async () => {
   await fc.assert(
     fc.asyncProperty(
       fc.constantFrom(...STORED_SLICE_NAMES),

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { createFakeDevice } from '../../../../dev/fakes/createFakeDevice';
 import { createFakeStorage } from '../../../../dev/fakes/createFakeStorage';
+import { createDecimalArbitrary } from '../../../../test/arbitraries';
 import { buildLocation } from '../../../../test/builders';
 import { DEFAULT_SETTINGS } from '../../../data/defaults';
 import { SCORE_IDS } from '../../../types/species';
@@ -17,9 +18,9 @@ const locationsArbitrary = fc
         unit: fc.constantFrom(...'aü🦌 ",:\\[]{}'),
         minLength: 1,
       }),
-      lat: fc.integer({ min: -9000, max: 9000 }).map(value => value / 100),
-      lon: fc.integer({ min: -18000, max: 18000 }).map(value => value / 100),
-      // Only a cut in the last field leaves an entry with all of its keys.
+      lat: createDecimalArbitrary(-90, 90),
+      lon: createDecimalArbitrary(-180, 180),
+      // Only a truncation in the last field leaves an entry with all of its keys.
       lastKey: fc.constantFrom('name', 'lat', 'isDefault'),
     }),
     { minLength: 1, maxLength: 3 },
@@ -43,7 +44,7 @@ const settingsArbitrary = fc
   })
   .map(fields => ({ ...version1.settings.data, ...fields }));
 
-/** Reads the stored text of `data` once for each cut position, from 1 character to all but 1. */
+/** Reads the stored text of `data` once for each truncated length, from 1 character to all but 1. */
 function readEachTruncation(name: StoredSliceName, data: unknown) {
   const fullText = JSON.stringify({ version: 1, data });
   return Promise.all(
@@ -67,7 +68,7 @@ function listCompleteEntries(entries: object[], text: string): object[] {
   return entries.filter(entry => containsFields(text, entry));
 }
 
-test('keeps exactly the locations that end before the cut', async () => {
+test('keeps exactly the locations that end before the truncation', async () => {
   await fc.assert(
     fc.asyncProperty(locationsArbitrary, async locations => {
       const results = await readEachTruncation('locations', locations);
@@ -80,7 +81,7 @@ test('keeps exactly the locations that end before the cut', async () => {
   );
 });
 
-test('keeps exactly the settings that end before the cut', async () => {
+test('keeps exactly the settings that end before the truncation', async () => {
   await fc.assert(
     fc.asyncProperty(settingsArbitrary, async settings => {
       const results = await readEachTruncation('settings', settings);
@@ -99,7 +100,7 @@ test('keeps exactly the settings that end before the cut', async () => {
   );
 });
 
-test('keeps exactly the sent alerts that end before the cut', async () => {
+test('keeps exactly the sent alerts that end before the truncation', async () => {
   const sentAlerts = version1.sentAlerts.data;
 
   const results = await readEachTruncation('sentAlerts', sentAlerts);
@@ -110,7 +111,7 @@ test('keeps exactly the sent alerts that end before the cut', async () => {
 });
 
 test.each(['locations', 'settings'] as const)(
-  'marks %s for a backup at each cut',
+  'marks %s for a backup at each truncated length',
   async name => {
     const results = await readEachTruncation(name, version1[name].data);
 
