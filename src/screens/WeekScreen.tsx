@@ -42,7 +42,7 @@ export default function WeekScreen(): JSX.Element {
           }))}
           selectedValue={view}
           onChange={setView}
-          hasEqualWidths
+          segmentWidth="equal"
         />
       )}
       <StaleForecastNotice />

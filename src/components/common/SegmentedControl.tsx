@@ -21,8 +21,11 @@ interface SegmentedControlProps<Value> {
   selectedValue: Value;
   onChange: (value: Value) => void;
   background?: ColorName;
-  /** Without it, a segment with a longer label is wider. */
-  hasEqualWidths?: boolean;
+  /**
+   * `equal` and `proportional` (to the labels) fill the available width. Use `content` inside a row:
+   * on a phone, segments with `flexGrow` stretch the control to the width of the whole row.
+   */
+  segmentWidth?: 'equal' | 'proportional' | 'content';
 }
 
 export default function SegmentedControl<Value extends string | number>({
@@ -31,7 +34,7 @@ export default function SegmentedControl<Value extends string | number>({
   selectedValue,
   onChange,
   background = 'surface',
-  hasEqualWidths,
+  segmentWidth = 'proportional',
 }: SegmentedControlProps<Value>): JSX.Element {
   return (
     <View
@@ -49,7 +52,7 @@ export default function SegmentedControl<Value extends string | number>({
             aria-label={segment.accessibilityLabel ?? segment.label}
             aria-checked={isSelected}
             onPress={() => onChange(segment.value)}
-            style={[styles.touchTarget, hasEqualWidths && styles.equalWidth]}
+            style={[styles.touchTarget, styles[segmentWidth]]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               {segment.icon && (
@@ -69,13 +72,14 @@ export default function SegmentedControl<Value extends string | number>({
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', borderRadius: radii.control },
   touchTarget: {
-    flexGrow: 1,
     flexShrink: 1,
     minWidth: 60,
     minHeight: sizes.touchTarget,
     padding: SEGMENT_INSET,
   },
-  equalWidth: { flexBasis: 0 },
+  equal: { flexGrow: 1, flexBasis: 0 },
+  proportional: { flexGrow: 1 },
+  content: { flexGrow: 0 },
   // With large text on a narrow phone, the label wraps below its icon.
   segment: {
     flexGrow: 1,

@@ -66,7 +66,7 @@ export default function LeadTimeControl({
         label={t('alerts.leadTime.title')}
         segments={segments}
         selectedValue={leadDays}
-        hasEqualWidths={!isCompact}
+        segmentWidth={isCompact ? 'proportional' : 'equal'}
         onChange={value =>
           isLocked(value) ? onLockedPress(value) : onChange(value)
         }

@@ -25,6 +25,7 @@ export default function WindUnitRow({
         selectedValue={unit}
         onChange={onChange}
         background="background"
+        segmentWidth="content"
       />
     </ListRow>
   );
