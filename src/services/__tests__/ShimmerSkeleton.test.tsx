@@ -43,3 +43,20 @@ test("fills a block with a colour that differs from a card's", () => {
 
   expect(backgroundColors).toContain(colors.surfaceRaised);
 });
+
+test('keeps the size of a nested block whose style is an array', () => {
+  render(
+    <ShimmerSkeleton>
+      <View>
+        <View style={[{ width: 200 }, { height: 20 }]} />
+      </View>
+    </ShimmerSkeleton>,
+  );
+
+  const block = screen.UNSAFE_getAllByType(View).at(-1);
+
+  expect(StyleSheet.flatten(block?.props.style)).toMatchObject({
+    width: 200,
+    height: 20,
+  });
+});
