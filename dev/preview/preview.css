@@ -4,10 +4,12 @@
 }
 @font-face {
   font-family: Barlow-Medium;
+  font-weight: 500;
   src: url('../../src/assets/fonts/Barlow-Medium.ttf');
 }
 @font-face {
   font-family: Barlow-SemiBold;
+  font-weight: 600;
   src: url('../../src/assets/fonts/Barlow-SemiBold.ttf');
 }
 @font-face {

@@ -5,6 +5,12 @@ export const fonts = {
   condensed: 'BarlowSemiCondensed-SemiBold',
 } as const;
 
+/** On iOS, react-native-svg selects the font by weight, and draws the regular font without one. */
+export const svgFonts = {
+  medium: { fontFamily: fonts.medium, fontWeight: '500' },
+  semiBold: { fontFamily: fonts.semiBold, fontWeight: '600' },
+} as const;
+
 export const typography = {
   display: { fontFamily: fonts.condensed, fontSize: 76, lineHeight: 84 },
   title: { fontFamily: fonts.condensed, fontSize: 28, lineHeight: 32 },

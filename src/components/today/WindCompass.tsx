@@ -12,7 +12,7 @@ import Svg, {
 } from 'react-native-svg';
 import type { SitWeather } from '../../domain/today/sitWeather';
 import { colors } from '../../theme/colors';
-import { fonts } from '../../theme/typography';
+import { svgFonts } from '../../theme/typography';
 import { RADIANS_PER_DEGREE } from '../../utils/math';
 
 const SIZE = 112;
@@ -78,7 +78,7 @@ export default function WindCompass({
             key={point}
             transform={`translate(${x} ${y})`}
             textAnchor="middle"
-            fontFamily={fonts.medium}
+            {...svgFonts.medium}
             fontSize={12}
             fill={colors.textSubtle}
           >

@@ -2,7 +2,7 @@ import type { JSX } from 'react';
 import { Text } from 'react-native-svg';
 import { colors, type ColorName } from '../../../theme/colors';
 import { mapColors } from '../../../theme/mapColors';
-import { fonts } from '../../../theme/typography';
+import { svgFonts } from '../../../theme/typography';
 import type { Point, TownLabel } from '../../../types/map';
 
 /** The distance from the centre line of Barlow's capitals to their baseline, in em. */
@@ -25,9 +25,9 @@ export default function MapLabel({
   color,
 }: MapLabelProps): JSX.Element {
   const textProps = {
+    ...svgFonts.semiBold,
     x: origin.x,
     y: origin.y + fontSize * BASELINE_OFFSET,
-    fontFamily: fonts.semiBold,
     fontSize,
     textAnchor,
   };
