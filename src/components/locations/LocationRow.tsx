@@ -91,7 +91,8 @@ const styles = StyleSheet.create({
     padding: spacing.card,
     paddingRight: 8,
   },
-  texts: { flex: 1, gap: 2 },
+  // The margin fits "Jagdgenossenschaft" at a screen width of 320. A phone breaks a word that is too wide.
+  texts: { flex: 1, gap: 2, marginRight: -8 },
   title: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -99,5 +100,5 @@ const styles = StyleSheet.create({
     columnGap: 8,
     rowGap: 2,
   },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
 });

@@ -45,7 +45,10 @@ export default function HeroLayout({
             variant="headline"
             color={getScoreColorName(score)}
             allowFontScaling={false}
-            style={[styles.band, { fontSize: ringSize * 0.115 }]}
+            style={[
+              styles.band,
+              { bottom: ringSize * 0.125, fontSize: ringSize * 0.115 },
+            ]}
           >
             {t(`common.band.${getScoreBand(score)}`)}
           </AppText>
@@ -70,6 +73,7 @@ const styles = StyleSheet.create({
     borderRadius: 100,
     backgroundColor: SKY_SHADE_COLOR,
   },
-  band: { position: 'absolute', bottom: '11%' },
+  // `bottom` is in points: on a phone, a percentage would refer to the height of the whole row.
+  band: { position: 'absolute' },
   texts: { flex: 1, gap: 4 },
 });

@@ -57,7 +57,7 @@ export default function WindowDetails({
         <AppText
           variant="secondary"
           color={isOver ? 'textCaption' : 'textSubtle'}
-          style={styles.weatherText}
+          style={isCompact ? styles.growing : styles.shrinking}
         >
           {`${formatSpeedAndDirection(t, weather, windUnit)} · ${formatShortTemperature(t, weather.tempC)}`}
         </AppText>
@@ -74,5 +74,7 @@ const styles = StyleSheet.create({
   timeRange: { marginRight: -8 },
   weather: { flexDirection: 'row', alignItems: 'center', columnGap: 5 },
   wrapping: { flexWrap: 'wrap', rowGap: 3 },
-  weatherText: { flexGrow: 1, flexShrink: 1 },
+  // With both, Yoga gives the text a flex basis of 0, and the row never wraps.
+  growing: { flexGrow: 1 },
+  shrinking: { flexShrink: 1 },
 });

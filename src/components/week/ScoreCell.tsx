@@ -84,5 +84,6 @@ const styles = StyleSheet.create({
     borderRadius: CELL_RADIUS,
   },
   marks: { position: 'absolute', top: 2, flexDirection: 'row' },
-  score: { fontFamily: fonts.condensed },
+  // With large text, "100" is as wide as the narrowest cell. The margin keeps it on one line.
+  score: { fontFamily: fonts.condensed, marginHorizontal: -2 },
 });

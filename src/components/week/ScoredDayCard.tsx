@@ -22,6 +22,8 @@ import { useScaledWidth } from './useScaledWidth';
 
 const PORTRAIT_SIZE = 40;
 const WEATHER_COLUMN_WIDTH = 62;
+/** Fits "100" on one line. */
+const SCORE_WIDTH = 28;
 
 interface ScoredDayCardProps extends DayCardBaseProps {
   dayForecast: DayForecast;
@@ -35,7 +37,8 @@ export default function ScoredDayCard({
 }: ScoredDayCardProps): JSX.Element {
   const { t } = useTranslation();
   const isCompact = useIsCompactLayout();
-  const minWidth = useScaledWidth(WEATHER_COLUMN_WIDTH);
+  const weatherWidth = useScaledWidth(WEATHER_COLUMN_WIDTH);
+  const scoreWidth = useScaledWidth(SCORE_WIDTH);
   const { astro, scores } = dayForecast;
   const { condition, maxTempC, minTempC } = summarizeWeather(dayForecast);
   const speciesId = findTopSpecies(dayForecast);
@@ -55,7 +58,7 @@ export default function ScoredDayCard({
         />
       ))}
     >
-      <View style={[styles.weather, { minWidth }]}>
+      <View style={[styles.weather, { minWidth: weatherWidth }]}>
         <WeatherIcon condition={condition} isNight={isPolarNight} />
         <AppText variant="caption" color="textCaption">
           {`${formatShortTemperature(t, maxTempC)} / ${formatShortTemperature(t, minTempC)}`}
@@ -67,7 +70,7 @@ export default function ScoredDayCard({
             <SpeciesPortrait speciesId={speciesId} size={PORTRAIT_SIZE} />
           </DeferredContent>
         </View>
-        <View style={styles.speciesTexts}>
+        <View style={[styles.speciesTexts, { minWidth: scoreWidth }]}>
           {!isCompact && (
             <AppText variant="secondary" color="textSubtle" numberOfLines={1}>
               {t(`species.name.${speciesId}`)}
@@ -93,5 +96,5 @@ const styles = StyleSheet.create({
   },
   compactSpecies: { flexWrap: 'wrap', justifyContent: 'center' },
   portrait: { width: PORTRAIT_SIZE, height: PORTRAIT_SIZE },
-  speciesTexts: { flexShrink: 1, minWidth: 28 },
+  speciesTexts: { flexShrink: 1 },
 });
