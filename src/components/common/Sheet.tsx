@@ -138,7 +138,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.gap,
+    gap: 4,
     paddingHorizontal: spacing.screen,
     paddingBottom: 10,
   },

@@ -1,9 +1,11 @@
 import type { JSX, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatScoreLabel } from '../../domain/format/formatScore';
 import { spacing } from '../../theme/layout';
+import { MAX_FONT_SCALE } from '../../theme/typography';
 import type { Location } from '../../types/location';
+import { interpolateClamped } from '../../utils/math';
 import AppText from '../common/AppText';
 import Badge from '../common/Badge';
 import Card from '../common/Card';
@@ -36,6 +38,13 @@ export default function LocationRow({
   children,
 }: LocationRowProps): JSX.Element {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
+  // Keeps a word as long as "Jagdgenossenschaft" on one line.
+  const maxNameScale = interpolateClamped(
+    width,
+    [320, 400],
+    [1, MAX_FONT_SCALE],
+  );
   const labelParts = [
     location.name,
     location.isDefault && t('locations.list.default'),
@@ -57,7 +66,11 @@ export default function LocationRow({
         )}
         <View style={styles.texts}>
           <View style={styles.title}>
-            <AppText variant="headline" style={styles.name}>
+            <AppText
+              variant="headline"
+              maxFontSizeMultiplier={maxNameScale}
+              style={styles.name}
+            >
               {location.name}
             </AppText>
             {location.isDefault && (
@@ -91,7 +104,7 @@ const styles = StyleSheet.create({
     padding: spacing.card,
     paddingRight: 8,
   },
-  // The margin fits "Jagdgenossenschaft" at a screen width of 320. A phone breaks a word that is too wide.
+  // A long word of the name may extend into the padding.
   texts: { flex: 1, gap: 2, marginRight: -8 },
   title: {
     flexDirection: 'row',
