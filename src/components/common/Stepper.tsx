@@ -44,6 +44,14 @@ export default function Stepper({
   const { haptics } = useUiServices();
   const { decrementIcon, incrementIcon, background } = VARIANTS[variant];
   const [requestedValue, setRequestedValue] = useState<number | null>(null);
+  const [previousValue, setPreviousValue] = useState(value);
+  if (value !== previousValue) {
+    setPreviousValue(value);
+    // A change by another control ends the request, so a return to its value is not announced.
+    if (value !== requestedValue) {
+      setRequestedValue(null);
+    }
+  }
   useAnnouncement(value === requestedValue ? valueText : null);
 
   function changeValue(delta: number): void {

@@ -49,3 +49,12 @@ test('does not announce a value that another control has set', () => {
 
   expect(announceText).not.toHaveBeenCalled();
 });
+
+test('does not announce again when another control returns to the value of a step', () => {
+  fireEvent.press(screen.getByRole('button', { name: 'Increase' }));
+
+  screen.rerender(buildStepper(90));
+  screen.rerender(buildStepper(105));
+
+  expect(announceText).toHaveBeenCalledTimes(1);
+});
