@@ -1,3 +1,4 @@
+import { dirname } from 'node:path';
 import { runCommand } from './runCommand';
 
 /** Writes Metro's production bundle to `bundlePath`, and its source map to `bundlePath.map`. */
@@ -15,6 +16,7 @@ export function bundleForRelease(
     '--max-workers=2',
     `--entry-file=${entryPath}`,
     `--bundle-output=${bundlePath}`,
+    `--assets-dest=${dirname(bundlePath)}`,
     `--sourcemap-output=${bundlePath}.map`,
   ]);
 }
